@@ -1,0 +1,93 @@
+import { spawn, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export const isRoot = process.getuid?.() === 0;
+
+/** Standard output is kept for the settings, so progress goes to standard error. */
+export const say = (line: string): void => console.error(`odoo: ${line}`);
+
+const interruption = new AbortController();
+/** Fires on Ctrl-C or a request to terminate. Every wait here ends with it. */
+export const interrupted = interruption.signal;
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => interruption.abort());
+}
+
+const KEPT_LOG_CHARS = 4000;
+const READY_TIMEOUT_MS = 120_000;
+const READY_POLL_MS = 100;
+
+/** Runs a program to its end and returns its output, or throws with what it complained of. */
+export async function run(
+  command: string,
+  args: string[],
+  { input, ...options }: SpawnOptions & { input?: string } = {},
+): Promise<string> {
+  const child = spawn(command, args, {
+    ...options,
+    signal: interrupted,
+    stdio: [input === undefined ? 'ignore' : 'pipe', 'pipe', 'pipe'],
+  });
+  let output = '';
+  let complaints = '';
+  child.stdout?.on('data', chunk => (output += chunk));
+  child.stderr?.on('data', chunk => (complaints += chunk));
+  // A program that fails before reading its input is reported by its exit code.
+  child.stdin?.on('error', () => {}).end(input);
+  const [code] = await once(child, 'close');
+  if (code !== 0) {
+    throw new Error(`${command} failed:\n${complaints.slice(-KEPT_LOG_CHARS)}`);
+  }
+  return output;
+}
+
+export interface Service {
+  /** Rejects, with the end of its log, if the service ends without being stopped. */
+  crashed: Promise<never>;
+  stop(): Promise<void>;
+}
+
+/** Starts a server and waits until `probe` stops throwing. */
+export async function startService(
+  command: string,
+  args: string[],
+  options: SpawnOptions & { stopWith: NodeJS.Signals },
+  probe: () => Promise<unknown>,
+): Promise<Service> {
+  const child = spawn(command, args, {
+    ...options,
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
+  let log = '';
+  child.stderr?.on('data', chunk => {
+    log = (log + chunk).slice(-KEPT_LOG_CHARS);
+  });
+  const ended = once(child, 'exit').catch(error => (log += error));
+  const crashed = ended.then(() => {
+    throw new Error(`${command} ended:\n${log}`);
+  });
+  const stop = async (): Promise<void> => {
+    child.kill(options.stopWith);
+    await ended;
+  };
+  const answers = (): Promise<boolean> =>
+    probe().then(
+      () => true,
+      () => false,
+    );
+
+  const deadline = Date.now() + READY_TIMEOUT_MS;
+  try {
+    while (!(await Promise.race([answers(), crashed]))) {
+      if (Date.now() > deadline) {
+        throw new Error(`${command} did not start in time:\n${log}`);
+      }
+      await sleep(READY_POLL_MS, undefined, { signal: interrupted });
+    }
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { crashed, stop };
+}
