@@ -1,0 +1,252 @@
+import {
+  differenceOf,
+  editSchema,
+  type Edit,
+  type FieldValues,
+} from '@flight-school/domain/crmEdits';
+import { titleOf } from '@flight-school/domain/crmRecords';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  createCrmService,
+  type Transport,
+} from '../../services/crm/crmService';
+import type { CrmData, CrmState, Link } from './crmState';
+import { EditQueue, isUnsent } from './editQueue';
+import type { KeyValueStorage } from './jsonFolder';
+import { noRecords, RecordCache } from './recordCache';
+import { runSyncRound, type Account } from './syncRound';
+import { conflictNotices, overlay, unsentChanges } from './views';
+
+export interface CrmStoreParts {
+  storage: KeyValueStorage;
+  transport: Transport;
+  newId(): string;
+  /** An ISO instant, for display only. */
+  now(): string;
+}
+
+interface OpenAccount extends Account {
+  loaded: Promise<void>;
+  syncing: Promise<void> | null;
+  syncAgain: boolean;
+}
+
+const blank = (accountId: string | null): CrmData => ({
+  accountId,
+  ready: false,
+  syncing: false,
+  link: 'ok',
+  syncedAt: null,
+  status: null,
+  records: noRecords(),
+  unsent: [],
+  notices: [],
+});
+
+class RequestFailure extends Error {
+  constructor(readonly link: Link) {
+    super(`The server did not take the request: ${link}`);
+  }
+}
+
+function linkAfter({ status }: { status?: number | null }): Link {
+  const refusals: Record<number, Link> = {
+    401: 'signed_out',
+    403: 'forbidden',
+  };
+  return status ? (refusals[status] ?? 'failed') : 'offline';
+}
+
+function shownData({ queue, cache }: Account): Partial<CrmData> {
+  const entries = queue.entries();
+  return {
+    records: overlay(cache.records, entries),
+    unsent: unsentChanges(entries),
+    notices: conflictNotices(entries, cache.records),
+    status: cache.checkpoint.status,
+    syncedAt: cache.checkpoint.syncedAt,
+  };
+}
+
+async function retryFailed(queue: EditQueue, recordId: string): Promise<void> {
+  const failed = queue.of(recordId).filter(({ state }) => state === 'error');
+  await queue.mark(failed, { state: 'pending' });
+}
+
+export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
+  const { storage, transport, newId, now } = parts;
+  let current: OpenAccount | null = null;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  function inTurn(work: () => Promise<void>): Promise<void> {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  function show(account: Account, data: Partial<CrmData>): void {
+    if (account === current) {
+      store.setState(data);
+    }
+  }
+
+  function openAccount(accountId: string): OpenAccount {
+    const queue = new EditQueue(storage, accountId);
+    const cache = new RecordCache(storage, accountId);
+    const assertOpen = (): void => {
+      if (account !== current) {
+        throw new Error('The account was closed');
+      }
+    };
+    const account: OpenAccount = {
+      queue,
+      cache,
+      syncing: null,
+      syncAgain: false,
+      loaded: inTurn(async () => {
+        await queue.load();
+        await cache.load().catch(() => cache.clear());
+        show(account, { ...shownData(account), ready: true });
+      }),
+      service: createCrmService(async request => {
+        assertOpen();
+        return transport(request).catch(error => {
+          throw new RequestFailure(linkAfter(error));
+        });
+      }),
+      async change(work) {
+        assertOpen();
+        await inTurn(() => account.loaded.then(work)).finally(() =>
+          show(account, shownData(account)),
+        );
+      },
+    };
+    return account;
+  }
+
+  async function changeQueue(
+    work: (queue: EditQueue) => Promise<void>,
+  ): Promise<void> {
+    if (!current) {
+      throw new Error('No staff account is open');
+    }
+    const { queue } = current;
+    await current.change(() => work(queue));
+  }
+
+  async function save(draft: Omit<Edit, 'id'>, title: string): Promise<void> {
+    const edit = editSchema.parse({ ...draft, id: newId() });
+    await changeQueue(async queue => {
+      // The new edit may be what a refused one was waiting for.
+      await retryFailed(queue, edit.recordId);
+      await queue.add(edit, title, now());
+    });
+  }
+
+  async function saveDifference(
+    target: Pick<Edit, 'entity' | 'recordId'>,
+    seen: FieldValues,
+    wanted: Partial<FieldValues>,
+    title: string,
+  ): Promise<void> {
+    const difference = differenceOf(seen, wanted);
+    if (Object.keys(difference.changes).length > 0) {
+      await save({ ...target, op: 'update', ...difference }, title);
+    }
+  }
+
+  async function syncUntilQuiet(account: OpenAccount): Promise<void> {
+    let link: Link = 'ok';
+    show(account, { syncing: true });
+    do {
+      account.syncAgain = false;
+      try {
+        await account.loaded;
+        await runSyncRound(account, now);
+        link = 'ok';
+      } catch (error) {
+        link = error instanceof RequestFailure ? error.link : 'failed';
+      }
+      if (link === 'forbidden') {
+        await account
+          .change(() => account.cache.clear())
+          .catch(() => undefined);
+      }
+    } while (account.syncAgain);
+    account.syncing = null;
+    show(account, { syncing: false, link });
+  }
+
+  const store = createStore<CrmState>()((set, get) => ({
+    ...blank(null),
+
+    async create(entity, fields) {
+      const recordId = newId();
+      const changes = fields as FieldValues;
+      await save(
+        { entity, op: 'create', recordId, base: {}, changes },
+        titleOf(fields),
+      );
+      return recordId;
+    },
+
+    update: (entity, seen, fields) =>
+      saveDifference(
+        { entity, recordId: seen.id },
+        seen,
+        fields,
+        titleOf({ ...seen, ...fields }),
+      ),
+
+    retry: recordId => changeQueue(queue => retryFailed(queue, recordId)),
+
+    discard: recordId =>
+      changeQueue(queue =>
+        // Newest first, so that an interruption leaves no edit without the one it rests on.
+        queue.mark(queue.of(recordId).filter(isUnsent).reverse(), {
+          state: 'discarded',
+        }),
+      ),
+
+    async applyMineAgain(notice) {
+      const { entity, recordId, theirs, mine, title } = notice;
+      if (!theirs) {
+        throw new Error('A record deleted in the CRM is never recreated');
+      }
+      await saveDifference({ entity, recordId }, theirs, mine, title);
+      await get().dismiss(notice);
+    },
+
+    dismiss: ({ editIds, recordId }) =>
+      changeQueue(queue =>
+        queue.remove(
+          queue.of(recordId).filter(({ edit }) => editIds.includes(edit.id)),
+        ),
+      ),
+
+    async sync() {
+      const account = current;
+      if (account) {
+        account.syncAgain = true;
+        account.syncing ??= Promise.resolve(account).then(syncUntilQuiet);
+        await account.syncing;
+      }
+    },
+
+    async open(accountId) {
+      if (accountId !== get().accountId) {
+        current = accountId === null ? null : openAccount(accountId);
+        set(blank(accountId));
+      }
+      await current?.loaded;
+    },
+
+    forgetRecords(accountId) {
+      const account = accountId === get().accountId ? current : null;
+      return account
+        ? account.change(() => account.cache.clear())
+        : inTurn(() => new RecordCache(storage, accountId).clear());
+    },
+  }));
+  return store;
+}

@@ -1,0 +1,142 @@
+import { MAX_EDITS_PER_REQUEST } from '@flight-school/domain/crmEdits';
+import {
+  isFault,
+  type EditResult,
+  type RecordChange,
+} from '@flight-school/domain/crmSync';
+import type { CrmService } from '../../services/crm/crmService';
+import { isUnsent, type EditQueue, type QueueEntry } from './editQueue';
+import type { RecordCache } from './recordCache';
+
+const BATCH_SIZE = 25;
+
+/** One account's data, for as long as that account is signed in. */
+export interface Account {
+  queue: EditQueue;
+  cache: RecordCache;
+  /** Refuses every call once the account is closed. */
+  service: CrmService;
+  /** Runs alone, after earlier changes, and then updates the screens. Refuses once the account is closed. */
+  change(work: () => Promise<void>): Promise<void>;
+}
+
+function* batchesOf(
+  entries: QueueEntry[],
+  size: number,
+): Generator<QueueEntry[]> {
+  for (let start = 0; start < entries.length; start += size) {
+    yield entries.slice(start, start + size);
+  }
+}
+
+async function settle(
+  { queue, cache }: Account,
+  sent: QueueEntry[],
+  results: EditResult[],
+): Promise<void> {
+  const answers = sent.flatMap(({ edit }) => {
+    const result = results.find(({ id }) => id === edit.id);
+    return result ? [{ edit, result }] : [];
+  });
+  // The records go first: if the app dies here, the edits are only asked about again.
+  await cache.apply(
+    answers.flatMap(({ edit: { entity, recordId }, result: { record } }) =>
+      record === undefined ? [] : [{ entity, recordId, record }],
+    ),
+  );
+  for (const { edit, result } of answers) {
+    const entry = queue.get(edit.id);
+    if (!entry || !isUnsent(entry)) {
+      continue;
+    }
+    const { status, code = 'rejected', message = '' } = result;
+    if (status === 'synced') {
+      await queue.remove([entry]);
+    } else if (status === 'error') {
+      await queue.mark([entry], { state: status, failure: { code, message } });
+    } else if (status !== entry.state) {
+      await queue.mark([entry], { state: status });
+    }
+  }
+}
+
+async function push(account: Account): Promise<void> {
+  const { queue, cache, service } = account;
+  // One snapshot, so that an edit made after a discard never overtakes it.
+  const entries = queue.entries();
+
+  const discarded = entries.filter(({ state }) => state === 'discarded');
+  for (const batch of batchesOf(discarded, MAX_EDITS_PER_REQUEST)) {
+    await service.discardEdits(batch.map(({ edit }) => edit.id));
+    await account.change(() => queue.remove(batch));
+  }
+
+  // While the CRM is known to be down, the server's own retries are enough.
+  const { status } = cache.checkpoint;
+  const crmAnswers = !status?.fault && !status?.halt;
+  const due = entries.filter(entry =>
+    entry.state === 'error'
+      ? crmAnswers && isFault(entry.failure.code)
+      : entry.state === 'pending',
+  );
+  for (const batch of batchesOf(due, BATCH_SIZE)) {
+    const results = await service.sendEdits(batch.map(({ edit }) => edit));
+    await account.change(() => settle(account, batch, results));
+  }
+}
+
+/** Resolves with whether a failed edit has since moved on, and should be asked about. */
+async function pull(account: Account): Promise<boolean> {
+  const { queue, cache, service } = account;
+  const changes: RecordChange[] = [];
+  let { cursor } = cache.checkpoint;
+  let replaceAll = false;
+  for (let more = true; more;) {
+    const page = await service.readFeed(cursor);
+    if (page.reset) {
+      changes.length = 0;
+      replaceAll = true;
+    }
+    changes.push(...page.changes);
+    ({ cursor, more } = page);
+  }
+  if (cursor === cache.checkpoint.cursor) {
+    return false;
+  }
+
+  const sound = new Set(
+    changes
+      .filter(({ record }) => record?.syncState !== 'error')
+      .map(({ recordId }) => recordId),
+  );
+  let movedOn: QueueEntry[] = [];
+  await account.change(async () => {
+    movedOn = queue
+      .entries()
+      .filter(
+        ({ state, edit }) => state === 'error' && sound.has(edit.recordId),
+      );
+    await queue.mark(movedOn, { state: 'pending' });
+    await cache.apply(changes, replaceAll);
+    await cache.saveCheckpoint({ cursor });
+  });
+  return movedOn.length > 0;
+}
+
+/**
+ * Sends, then reads. Rounds never overlap, so each reply is newer than the one
+ * before, and the phone needs no clock or version to order them.
+ */
+export async function runSyncRound(
+  account: Account,
+  now: () => string,
+): Promise<void> {
+  await push(account);
+  if (await pull(account)) {
+    await push(account);
+  }
+  const status = await account.service.readStatus();
+  await account.change(() =>
+    account.cache.saveCheckpoint({ status, syncedAt: now() }),
+  );
+}
