@@ -241,11 +241,11 @@ export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
       await current?.loaded;
     },
 
-    forgetRecords(accountId) {
-      const account = accountId === get().accountId ? current : null;
-      return account
-        ? account.change(() => account.cache.clear())
-        : inTurn(() => new RecordCache(storage, accountId).clear());
+    async forgetRecords(accountId) {
+      if (accountId === get().accountId) {
+        await get().open(null);
+      }
+      await inTurn(() => new RecordCache(storage, accountId).clear());
     },
   }));
   return store;

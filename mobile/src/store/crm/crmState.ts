@@ -51,7 +51,7 @@ export interface CrmActions {
   sync(): Promise<void>;
   /** Switches to an account's data, or to none. Replies to the former account are dropped. */
   open(accountId: string | null): Promise<void>;
-  /** Removes an account's copy of the records. Its own edits wait for its return. */
+  /** Closes an account and removes its copy of the records. Its own edits wait for its return. */
   forgetRecords(accountId: string): Promise<void>;
 }
 
