@@ -17,10 +17,8 @@ const loadedSchema = z.object({
 const toHeader = (column: string): string =>
   /_ids?$/.test(column) ? `${column}/.id` : column;
 
-// An empty cell clears any column but a flag, which would fall back to its default.
-const FLAGS = ['active', 'fold'];
-const toCell = ([column, value]: [string, Columns[string]]): string =>
-  value === false && !FLAGS.includes(column) ? '' : String(value);
+const toCell = (value: Columns[string]): string =>
+  value === false ? '' : String(value);
 
 /** The names that we give to our rows in Odoo, which make a create safe to repeat. */
 export class ExternalIds {
@@ -67,7 +65,7 @@ export class ExternalIds {
       {
         fields: ['id', ...Object.keys(columns).map(toHeader)],
         data: [
-          [`${NAMESPACE}.${name}`, ...Object.entries(columns).map(toCell)],
+          [`${NAMESPACE}.${name}`, ...Object.values(columns).map(toCell)],
         ],
       },
       loadedSchema,
