@@ -1,0 +1,266 @@
+import { randomUUID } from 'node:crypto';
+import {
+  fieldsToWrite,
+  type Edit,
+  type FieldValues,
+} from '@flight-school/domain/crmEdits';
+import type { Entity, SyncState } from '@flight-school/domain/crmRecords';
+import { isFault, type Failure } from '@flight-school/domain/crmSync';
+import { looksCleaned, type Values } from './values';
+
+/** `retrying` met a fault and goes on by itself; `refused` waits for a person. */
+export const OPEN_STATES = ['pending', 'retrying', 'refused'] as const;
+export type EditState =
+  | (typeof OPEN_STATES)[number]
+  | 'synced'
+  | 'conflict'
+  | 'discarded';
+
+export interface StoredEdit extends Omit<Edit, 'entity' | 'recordId'> {
+  /** Null for the server's own edits. */
+  authorId: string | null;
+  state: EditState;
+  failure: Failure | null;
+  /** The later edit that has taken over this one's changes. They share its outcome. */
+  carrierId: string | null;
+  /** Whether an attempt has begun, so that the CRM may already hold the changes. */
+  tried: boolean;
+}
+
+export const isOpenEdit = ({ state }: Pick<StoredEdit, 'state'>): boolean =>
+  (OPEN_STATES as readonly string[]).includes(state);
+
+export interface RecordFacts {
+  id: string;
+  entity: Entity;
+  crmId: string | null;
+  /** What the CRM last held. Null before the create and after a removal. */
+  confirmed: Values | null;
+  /** By field, our last write that the CRM stored differently. */
+  cleaned: Record<string, { written: string | null; stored: string | null }>;
+  /** Why the CRM's row cannot be read. */
+  problem: string | null;
+}
+
+export interface Schedule {
+  dueAt: number | null;
+  faults: number;
+  /** The project that must reach the CRM first. */
+  waitsFor: string | null;
+  leaseToken: string | null;
+  leaseUntil: number | null;
+}
+
+export const IDLE: Schedule = {
+  dueAt: null,
+  faults: 0,
+  waitsFor: null,
+  leaseToken: null,
+  leaseUntil: null,
+};
+
+function restsOn(later: StoredEdit, earlier: StoredEdit): boolean {
+  return (
+    earlier.op === 'create' ||
+    (later.authorId === earlier.authorId &&
+      Object.keys(earlier.changes).some(
+        field => later.base[field] === earlier.changes[field],
+      ))
+  );
+}
+
+/** One record with its open edits, oldest first, and the rules of their life. No I/O. */
+export class Dossier {
+  constructor(
+    readonly record: RecordFacts,
+    public schedule: Schedule = { ...IDLE },
+    readonly edits: StoredEdit[] = [],
+  ) {}
+
+  static blank(entity: Entity, id: string): Dossier {
+    const unknown = { crmId: null, confirmed: null, problem: null };
+    return new Dossier({ id, entity, cleaned: {}, ...unknown });
+  }
+
+  /** The open edits that travel by themselves, in the order of sending. */
+  private get carriers(): StoredEdit[] {
+    return this.edits
+      .filter(edit => isOpenEdit(edit) && edit.carrierId === null)
+      .sort((a, b) => Number(a.op === 'update') - Number(b.op === 'update'));
+  }
+
+  private get active(): StoredEdit[] {
+    return this.carriers.filter(({ state }) => state !== 'refused');
+  }
+
+  get openCreate(): StoredEdit | undefined {
+    return this.carriers.find(({ op }) => op === 'create');
+  }
+
+  get hasWork(): boolean {
+    return this.active.length > 0;
+  }
+
+  /** What phones see: the CRM's values under the edits that are on their way. */
+  get shown(): Values | null {
+    const start = this.record.confirmed ?? this.openCreate?.changes;
+    const coming = this.active.map(({ changes }) => changes);
+    return start ? Object.assign({}, start, ...coming) : null;
+  }
+
+  get syncState(): SyncState {
+    const { carriers } = this;
+    if (this.record.problem || carriers.some(({ failure }) => failure)) {
+      return 'error';
+    }
+    return carriers.length > 0 ? 'pending' : 'synced';
+  }
+
+  add(
+    edit: Pick<Edit, 'id' | 'op' | 'base' | 'changes'>,
+    authorId: string | null,
+  ): StoredEdit {
+    const { id, op, base, changes } = edit;
+    const stored: StoredEdit = {
+      ...{ id, op, base, changes, authorId },
+      ...{ state: 'pending', failure: null, carrierId: null, tried: false },
+    };
+    this.edits.push(stored);
+    return stored;
+  }
+
+  /** Queues a record that so far exists only here. */
+  sendAsNew(): void {
+    const changes = this.record.confirmed as FieldValues | null;
+    if (changes && !this.record.crmId && !this.openCreate) {
+      this.add({ id: randomUUID(), op: 'create', base: {}, changes }, null);
+    }
+  }
+
+  mark(
+    edit: StoredEdit,
+    state: EditState,
+    failure: Failure | null = null,
+  ): void {
+    const carrierId = edit.carrierId ?? edit.id;
+    for (const rider of this.edits) {
+      if (rider.id === carrierId || rider.carrierId === carrierId) {
+        Object.assign(rider, { state, failure });
+      }
+    }
+  }
+
+  /** Makes the record due at once, with its edits that met a fault or a failed project. */
+  resume(now: number): void {
+    for (const edit of this.carriers) {
+      if (edit.state === 'retrying' || edit.failure?.code === 'parent_failed') {
+        this.mark(edit, 'pending');
+      }
+    }
+    this.schedule.waitsFor = null;
+    this.schedule.dueAt = now;
+  }
+
+  /** A fault holds up every edit of the record; a refusal only its own. */
+  fail(edit: StoredEdit | undefined, failure: Failure): void {
+    if (isFault(failure.code)) {
+      this.active.forEach(held => this.mark(held, 'retrying', failure));
+    } else if (edit) {
+      this.mark(edit, 'refused', failure);
+    }
+  }
+
+  discard(edit: StoredEdit): void {
+    const carrier = this.edits.find(({ id }) => id === edit.carrierId) ?? edit;
+    // A record from before the CRM was connected still has to get there.
+    if (carrier.op === 'create' && this.record.confirmed) {
+      return;
+    }
+    this.mark(carrier, 'discarded');
+    if (carrier.op === 'create') {
+      this.remove();
+    }
+  }
+
+  remove(): void {
+    Object.assign(this.record, { confirmed: null, problem: null, cleaned: {} });
+    this.carriers.forEach(edit => this.mark(edit, 'conflict'));
+  }
+
+  /** The edit to send now. It takes over the refused edits that it corrects. */
+  next(): StoredEdit | undefined {
+    const [edit] = this.active;
+    if (!edit) {
+      return undefined;
+    }
+    const refused = this.carriers.slice(0, this.carriers.indexOf(edit));
+    for (const earlier of refused.reverse()) {
+      if (earlier.op === 'create' && !fieldsToWrite(edit, earlier.changes)) {
+        this.mark(edit, 'conflict');
+        return this.next();
+      }
+      if (restsOn(edit, earlier)) {
+        this.absorb(edit, earlier);
+      }
+    }
+    return edit;
+  }
+
+  /** The edit's base, with our own earlier writes as the CRM stored them. */
+  baseOf({ base }: StoredEdit): FieldValues {
+    return Object.fromEntries(
+      Object.entries(base).map(([field, seen]) => {
+        const cleaned = this.record.cleaned[field];
+        return [field, cleaned?.written === seen ? cleaned.stored : seen];
+      }),
+    );
+  }
+
+  /** Takes note of what the CRM holds. */
+  confirm(crmId: string | null, values: Values): void {
+    const cleaned = Object.entries(this.record.cleaned).filter(
+      ([field, { stored }]) => values[field] === stored,
+    );
+    Object.assign(this.record, {
+      crmId,
+      confirmed: values,
+      problem: null,
+      cleaned: Object.fromEntries(cleaned),
+    });
+  }
+
+  /** Ends an edit that the CRM holds, whether this attempt wrote it or an earlier one. */
+  succeed(edit: StoredEdit, writtenNow: boolean): void {
+    let holdsAll = true;
+    for (const [field, written] of Object.entries(edit.changes)) {
+      const stored = this.record.confirmed?.[field] as string | null;
+      const isOurs = writtenNow || looksCleaned(field, written, stored);
+      if (isOurs && stored !== written) {
+        this.record.cleaned[field] = { written, stored };
+      }
+      holdsAll &&= isOurs;
+    }
+    // A create found by its key may predate the correction that this edit brought.
+    const isCorrection = this.edits.some(other => other.carrierId === edit.id);
+    this.mark(edit, holdsAll || !isCorrection ? 'synced' : 'conflict');
+  }
+
+  private absorb(edit: StoredEdit, earlier: StoredEdit): void {
+    for (const [field, wanted] of Object.entries(earlier.changes)) {
+      if (!(field in edit.base) || edit.base[field] === wanted) {
+        edit.base[field] = earlier.base[field] ?? null;
+      }
+    }
+    edit.changes = { ...earlier.changes, ...edit.changes };
+    edit.tried ||= earlier.tried;
+    if (earlier.op === 'create') {
+      Object.assign(edit, { op: 'create', base: {} });
+    }
+    for (const rider of this.edits) {
+      if (rider === earlier || rider.carrierId === earlier.id) {
+        rider.carrierId = edit.id;
+      }
+    }
+    this.mark(edit, edit.state, edit.failure);
+  }
+}
