@@ -1,3 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import type { EditableEntity } from '@flight-school/domain/crmRecords';
+import type {
+  CrmConnector,
+  CrmFields,
+} from '../../../src/features/crm/connector';
 import type { PageSizes } from '../../../src/features/crm/odoo/listing';
 import { createOdooConnector } from '../../../src/features/crm/odoo/odooConnector';
 import type { OdooOptions } from '../../../src/features/crm/odoo/session';
@@ -16,3 +22,32 @@ export const connect = (
     },
     pageSizes,
   );
+
+export const aLead = (
+  values: Partial<CrmFields['lead']> = {},
+): CrmFields['lead'] => ({
+  name: 'Jan',
+  contact: '',
+  status: 'new',
+  source: '',
+  ...values,
+});
+
+export const aTask = (
+  values: Partial<CrmFields['task']> = {},
+): CrmFields['task'] => ({
+  projectCrmId: null,
+  assigneeEmail: null,
+  title: 'Paint',
+  dueOn: null,
+  status: 'todo',
+  ...values,
+});
+
+export async function created<E extends EditableEntity>(
+  crm: CrmConnector,
+  entity: E,
+  values: CrmFields[E],
+): Promise<string> {
+  return (await crm.create(entity, randomUUID(), values))!.crmId;
+}

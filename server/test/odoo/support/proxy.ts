@@ -7,6 +7,8 @@ import { ODOO_URL } from './desk';
 export interface Exchange {
   /** Set it before `forward` to send Odoo another key. */
   authorization: string;
+  /** Set it to misdate Odoo's reply. */
+  date?: string;
   /** Sends the request to Odoo. Its reply goes back only if the rule does nothing else. */
   forward(): Promise<void>;
   hangUp(): void;
@@ -64,7 +66,9 @@ export async function startProxy() {
       await exchange.forward();
     }
     if (!settled) {
-      exchange.reply(answer!.status, answer!.body, { date: answer!.date });
+      exchange.reply(answer!.status, answer!.body, {
+        date: exchange.date ?? answer!.date,
+      });
     }
   }
 

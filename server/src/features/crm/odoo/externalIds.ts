@@ -64,9 +64,7 @@ export class ExternalIds {
       'load',
       {
         fields: ['id', ...Object.keys(columns).map(toHeader)],
-        data: [
-          [`${NAMESPACE}.${name}`, ...Object.values(columns).map(toCell)],
-        ],
+        data: [[`${NAMESPACE}.${name}`, ...Object.values(columns).map(toCell)]],
       },
       loadedSchema,
     );
