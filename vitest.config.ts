@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,server}/test/**/*.test.ts'],
+    globalSetup: 'server/test/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

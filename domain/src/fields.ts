@@ -52,6 +52,12 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
+/** `userId` asks about another member instead of the caller. */
+export const memberQuerySchema = z.object({ userId: idSchema.optional() });
+export const memberPageQuerySchema = pageQuerySchema.extend(
+  memberQuerySchema.shape,
+);
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -1,0 +1,3 @@
+export async function runBackup(_file: string): Promise<void> {
+  throw new Error('Not written yet');
+}

@@ -1,0 +1,3 @@
+export async function runCode(_email: string): Promise<void> {
+  throw new Error('Not written yet');
+}

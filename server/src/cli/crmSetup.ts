@@ -1,0 +1,3 @@
+export async function runCrmSetup(): Promise<void> {
+  throw new Error('Not written yet');
+}

@@ -1,0 +1,7 @@
+export async function runImport(
+  _kind: string,
+  _file: string,
+  _options: { dryRun?: boolean },
+): Promise<void> {
+  throw new Error('Not written yet');
+}

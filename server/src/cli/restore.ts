@@ -1,0 +1,3 @@
+export async function runRestore(_file: string): Promise<void> {
+  throw new Error('Not written yet');
+}

@@ -1,0 +1,65 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Engine, EngineName } from './engine';
+import type { Db } from './tables';
+import { createWriteQueue } from './writeQueue';
+
+export interface Database {
+  engine: EngineName;
+  /** Sees what is committed. */
+  read: Db;
+  /**
+   * All or nothing, durable when it resolves, and never at the same time as
+   * another write. So `work` must not wait for the network or for another write.
+   */
+  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Several reads of one unchanging state. */
+  snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseLocation {
+  DATABASE_URL?: string;
+  DATA_DIR: string;
+}
+
+export const sqliteFileIn = (folder: string): string =>
+  join(folder, 'school.sqlite');
+
+async function openEngine(location: DatabaseLocation): Promise<Engine> {
+  if (location.DATABASE_URL) {
+    const { openPostgres } = await import('./postgres');
+    return openPostgres(location.DATABASE_URL);
+  }
+  const { openSqlite } = await import('./sqlite');
+  mkdirSync(location.DATA_DIR, { recursive: true, mode: 0o700 });
+  return openSqlite(sqliteFileIn(location.DATA_DIR));
+}
+
+export async function openDatabase(
+  location: DatabaseLocation,
+): Promise<Database> {
+  const engine = await openEngine(location);
+  const queue = createWriteQueue(engine);
+  return {
+    engine: engine.name,
+    read: engine.read,
+    write: queue.write,
+    async snapshot(work) {
+      const transaction = await engine.beginSnapshot();
+      let committed = false;
+      try {
+        const result = await work(transaction.db);
+        await transaction.execute('commit');
+        committed = true;
+        return result;
+      } finally {
+        transaction.release(committed);
+      }
+    },
+    async close() {
+      await queue.idle();
+      await engine.close();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { fromSql } from './migration';
+
+export default fromSql(`
+
+`);

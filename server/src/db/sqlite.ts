@@ -1,0 +1,88 @@
+import Sqlite from 'better-sqlite3';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { queryBuilderOver, type Engine, type RunSql } from './engine';
+import type { Db } from './tables';
+
+const BUSY_TIMEOUT_MS = 5000;
+
+interface Connection {
+  handle: Sqlite.Database;
+  db: Db;
+  execute(script: string): Promise<void>;
+}
+
+function connect(file: string): Connection {
+  const handle = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  handle.pragma('journal_mode = WAL');
+  // WAL's usual NORMAL loses acknowledged writes in a power cut.
+  handle.pragma('synchronous = FULL');
+  handle.pragma('foreign_keys = ON');
+  handle.pragma('temp_store = MEMORY');
+  // Erased personal data must not linger in free pages.
+  handle.pragma('secure_delete = ON');
+
+  const prepared = new LRUCache<string, Sqlite.Statement>({
+    max: 400,
+    memoMethod: sql => handle.prepare(sql),
+  });
+  const run: RunSql = async (sql, parameters) => {
+    const statement = prepared.memo(sql);
+    if (!statement.reader) {
+      return { rows: [], changes: statement.run(parameters).changes };
+    }
+    const rows = statement.all(parameters);
+    return { rows, changes: rows.length };
+  };
+  return {
+    handle,
+    db: queryBuilderOver(
+      { engine: 'sqlite', run },
+      {
+        createAdapter: () => new SqliteAdapter(),
+        createQueryCompiler: () => new SqliteQueryCompiler(),
+        createIntrospector: db => new SqliteIntrospector(db),
+      },
+    ),
+    execute: async script => {
+      script.split(';').forEach(sql => prepared.memo(sql).run());
+    },
+  };
+}
+
+function rollBackIfOpen({ handle }: Connection): void {
+  if (handle.inTransaction) {
+    handle.exec('rollback');
+  }
+}
+
+export function openSqlite(file: string): Engine {
+  const writer = connect(file);
+  // A second connection, so that reads never see a write before it is durable.
+  const reader = connect(file);
+  reader.handle.pragma('query_only = ON');
+  const spare: Connection[] = [];
+
+  return {
+    name: 'sqlite',
+    read: reader.db,
+    async beginWrite() {
+      await writer.execute('begin immediate');
+      return { ...writer, release: () => rollBackIfOpen(writer) };
+    },
+    async beginSnapshot() {
+      const connection = spare.pop() ?? connect(file);
+      await connection.execute('begin');
+      return {
+        ...connection,
+        release: () => {
+          rollBackIfOpen(connection);
+          spare.push(connection);
+        },
+      };
+    },
+    async close() {
+      [...spare, reader, writer].forEach(({ handle }) => handle.close());
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import type { User } from '@flight-school/domain/people';
+import { DAY_MS, HOUR_MS } from '@flight-school/domain/time';
+import { randomBytes } from 'node:crypto';
+import { statement } from '../../db/statement';
+import { digest } from '../../digest';
+import type { Services, Unit } from '../../services';
+import { toUser } from '../people/users';
+
+const IDLE_LIMIT_MS = 90 * DAY_MS;
+const TOUCH_AFTER_MS = HOUR_MS;
+
+const selectSession = statement((db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('lastUsedAt')
+    .where('tokenHash', '=', tokenHash),
+);
+
+export async function openSession(unit: Unit, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await unit.db
+    .insertInto('sessions')
+    .values({ tokenHash: digest(token), userId, lastUsedAt: unit.now })
+    .execute();
+  return token;
+}
+
+export async function findSessionUser(
+  { database, clock }: Services,
+  token: string,
+): Promise<User | null> {
+  const tokenHash = digest(token);
+  const row = await selectSession.first(database.read, { tokenHash });
+  const now = clock();
+  if (!row?.active || now - row.lastUsedAt > IDLE_LIMIT_MS) {
+    return null;
+  }
+  if (now - row.lastUsedAt > TOUCH_AFTER_MS) {
+    await database
+      .write(db =>
+        db
+          .updateTable('sessions')
+          .set({ lastUsedAt: now })
+          .where('tokenHash', '=', tokenHash)
+          .execute(),
+      )
+      // Reading must go on when the disk is full.
+      .catch(() => undefined);
+  }
+  return toUser(row);
+}
+
+export async function endSession({ db }: Unit, token: string): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('tokenHash', '=', digest(token))
+    .execute();
+}
+
+export async function endSessions({ db }: Unit, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+export async function forgetIdleSessions({ db, now }: Unit): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<', now - IDLE_LIMIT_MS)
+    .execute();
+}

@@ -1,0 +1,22 @@
+import type { Locale, Role } from '@flight-school/domain/people';
+import type { Flag } from '../../db/tables';
+
+export interface UserRow {
+  id: string;
+  role: Role;
+  name: string;
+  /** The name folded for sorting and searching. */
+  nameKey: string;
+  email: string;
+  phone: string | null;
+  locale: Locale;
+  passwordHash: string | null;
+  active: Flag;
+  createdAt: number;
+}
+
+declare module '../../db/tables' {
+  interface Tables {
+    users: UserRow;
+  }
+}

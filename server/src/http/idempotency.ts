@@ -1,0 +1,79 @@
+import { DAY_MS, HOUR_MS } from '@flight-school/domain/time';
+import type { FastifyRequest } from 'fastify';
+import { statement } from '../db/statement';
+import { digest } from '../digest';
+import { brokenRule, invalid } from '../refusal';
+import type { Services, Unit } from '../services';
+import type { Api } from './api';
+import { repeatWhileServing } from './jobs';
+import type { StoredReplyRow } from './tables';
+
+const KEPT_MS = 7 * DAY_MS;
+const MAX_KEY_LENGTH = 255;
+
+const findReply = statement((db, { id }: { id: string }) =>
+  db
+    .selectFrom('storedReplies')
+    .select(['fingerprint', 'reply'])
+    .where('id', '=', id),
+);
+const storeReply = statement((db, row: StoredReplyRow) =>
+  db.insertInto('storedReplies').values(row),
+);
+
+async function writeOnce<Result>(
+  unit: Unit,
+  request: FastifyRequest,
+  key: string,
+  work: (unit: Unit) => Promise<Result>,
+): Promise<Result> {
+  const userId = request.caller?.id ?? null;
+  const id = digest(JSON.stringify([userId, request.method, request.url, key]));
+  // The key, which is never stored, salts bodies that hold a password.
+  const fingerprint = digest(JSON.stringify([key, request.body]));
+
+  const stored = await findReply.first(unit.db, { id });
+  if (stored) {
+    if (stored.fingerprint !== fingerprint) {
+      throw brokenRule(
+        'key_reused',
+        'This Idempotency-Key was used for a different request',
+      );
+    }
+    return JSON.parse(stored.reply) as Result;
+  }
+  const result = await work(unit);
+  await storeReply.run(unit.db, {
+    id,
+    userId,
+    fingerprint,
+    reply: JSON.stringify(result ?? null),
+    createdAt: unit.now,
+  });
+  return result;
+}
+
+/** Gives requests their `write`. */
+export function enableWrites(api: Api, services: Services): void {
+  api.decorateRequest('write', async function <
+    Result,
+  >(this: FastifyRequest, work: (unit: Unit) => Promise<Result>) {
+    const key = this.headers['idempotency-key'];
+    if (typeof key !== 'string' || key === '') {
+      return services.write(work);
+    }
+    if (key.length > MAX_KEY_LENGTH) {
+      throw invalid(`Idempotency-Key: At most ${MAX_KEY_LENGTH} characters`);
+    }
+    return services.write(unit => writeOnce(unit, this, key, work));
+  });
+
+  repeatWhileServing(api, HOUR_MS, () =>
+    services.write(({ db, now }) =>
+      db
+        .deleteFrom('storedReplies')
+        .where('createdAt', '<', now - KEPT_MS)
+        .execute(),
+    ),
+  );
+}

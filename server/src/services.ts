@@ -1,0 +1,54 @@
+import type { School } from '@flight-school/domain/school';
+import type { Database } from './db/database';
+import type { Db } from './db/tables';
+import { readSchool } from './features/school/school';
+import type { Settings } from './settings';
+
+export type Clock = () => number;
+
+/** What a use case reads with. */
+export interface View {
+  db: Db;
+  now: number;
+  school: School;
+  settings: Settings;
+}
+
+/** What a use case writes with: a transaction that has the database to itself. */
+export interface Unit extends View {
+  writable: true;
+}
+
+export interface Services {
+  database: Database;
+  settings: Settings;
+  clock: Clock;
+  view(): Promise<View>;
+  /** A view that no commit changes, for figures that must agree with each other. */
+  snapshot<Result>(work: (view: View) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (unit: Unit) => Promise<Result>): Promise<Result>;
+}
+
+export function createServices(
+  database: Database,
+  settings: Settings,
+  clock: Clock = Date.now,
+): Services {
+  const viewOf = async (db: Db): Promise<View> => ({
+    db,
+    school: await readSchool(db),
+    now: clock(),
+    settings,
+  });
+  return {
+    database,
+    settings,
+    clock,
+    view: () => viewOf(database.read),
+    snapshot: work => database.snapshot(async db => work(await viewOf(db))),
+    write: work =>
+      database.write(async db =>
+        work({ ...(await viewOf(db)), writable: true }),
+      ),
+  };
+}

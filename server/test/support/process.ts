@@ -1,0 +1,48 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+
+function launch(args, env) {
+  const child = spawn(
+    process.execPath,
+    ['--import', import.meta.resolve('tsx'), MAIN, ...args],
+    {
+      env: { PATH: process.env.PATH, ...env },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    },
+  );
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', chunk => (output.stdout += chunk));
+  child.stderr.on('data', chunk => (output.stderr += chunk));
+  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
+  return { child, output, ended };
+}
+
+/** Runs `flight-school ...args` to its end. Resolves to `{ code, stdout, stderr }`. */
+export const runCommand = (args, env) => launch(args, env).ended;
+
+/** `flight-school serve` as a process of its own, on the real clock. */
+export async function spawnServer(env, command = 'serve') {
+  const { child, output, ended } = launch([command], { PORT: '0', ...env });
+  const origin = await new Promise((resolve, reject) => {
+    child.stdout.on('data', () => {
+      const [address] = /http:\/\/127\.0\.0\.1:\d+/.exec(output.stdout) ?? [];
+      if (address) {
+        resolve(address);
+      }
+    });
+    ended.then(({ stderr }) =>
+      reject(new Error(`The server ended: ${stderr}`)),
+    );
+  });
+  return {
+    origin,
+    output,
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return ended;
+    },
+  };
+}
