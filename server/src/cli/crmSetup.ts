@@ -1,3 +1,100 @@
-export async function runCrmSetup(): Promise<void> {
-  throw new Error('Not written yet');
+import { CrmFault, CrmRefusal } from '../features/crm/connector';
+import { OdooClient, type OdooAccess } from '../features/crm/odoo/client';
+import {
+  diagnose,
+  hasProblem,
+  isAdministrator,
+  type Finding,
+} from '../features/crm/odoo/diagnosis';
+import { findGuards, installGuards } from '../features/crm/odoo/guard';
+import { WRITTEN_MODELS } from '../features/crm/odoo/mappings';
+import { parseStages } from '../features/crm/odoo/stages';
+import { OperatorError } from '../operatorError';
+import { readSettings } from '../settings';
+import { readSecret } from './readSecret';
+
+const ADMIN_KEY = 'ODOO_ADMIN_KEY';
+
+const print = ({ level, topic, text }: Finding): void =>
+  console.log(`${level.padEnd(8)} ${topic.padEnd(8)} ${text}`);
+
+const printGuard = (level: Finding['level'], text: string): void =>
+  print({ topic: 'Guard', level, text });
+
+/** Asks as the sync user, so that a yes means the server will find it too. */
+const isGuarded = async (client: OdooClient): Promise<boolean> =>
+  (await findGuards(client, WRITTEN_MODELS)).size === WRITTEN_MODELS.length;
+
+async function signInAdministrator(access: OdooAccess): Promise<OdooClient> {
+  const apiKey = await readSecret(
+    ADMIN_KEY,
+    "An Odoo administrator's API key (used once, not kept):",
+  );
+  const client = new OdooClient({ ...access, apiKey });
+  const isAllowed = await isAdministrator(client).catch(error => {
+    throw error instanceof CrmFault && error.code === 'key_refused'
+      ? new OperatorError(
+          "Odoo refuses the administrator's key. It is wrong or has expired.",
+        )
+      : error;
+  });
+  if (!isAllowed) {
+    throw new OperatorError(
+      "That key is not an administrator's, so it cannot install the guard.",
+    );
+  }
+  return client;
 }
+
+async function setUpGuard(
+  client: OdooClient,
+  access: OdooAccess,
+): Promise<void> {
+  if (!(await isGuarded(client))) {
+    printGuard(
+      'warning',
+      'Not installed. The sync works without it, but can overwrite an edit made in Odoo at the same moment.',
+    );
+  } else if (!process.env[ADMIN_KEY]) {
+    printGuard('ok', 'Installed already.');
+    return;
+  }
+  await installGuards(await signInAdministrator(access), WRITTEN_MODELS);
+  if (!(await isGuarded(client))) {
+    throw new OperatorError(
+      'The sync user cannot see the guard. In Odoo, delete the server actions named "Flight school guard", then run this again.',
+    );
+  }
+  printGuard('ok', "Installed. The administrator's key was not kept.");
+}
+
+async function setUp(): Promise<void> {
+  const { ODOO_URL, ODOO_API_KEY, ODOO_DATABASE, ODOO_STAGES } = readSettings(
+    process.env,
+  );
+  if (!ODOO_URL || !ODOO_API_KEY) {
+    throw new OperatorError(
+      "Set ODOO_URL to your Odoo's address and ODOO_API_KEY to the sync user's key. docs/odoo.md says how to make one.",
+    );
+  }
+  const access = {
+    url: ODOO_URL,
+    apiKey: ODOO_API_KEY,
+    database: ODOO_DATABASE,
+  };
+  const client = new OdooClient(access);
+  const findings = await diagnose(client, ODOO_URL, parseStages(ODOO_STAGES));
+  findings.forEach(print);
+  if (hasProblem(findings)) {
+    throw new OperatorError('Put the problems right, then run this again.');
+  }
+  await setUpGuard(client, access);
+  console.log('Odoo is ready. Start the server with the same settings.');
+}
+
+export const runCrmSetup = (): Promise<void> =>
+  setUp().catch(error => {
+    throw error instanceof CrmFault || error instanceof CrmRefusal
+      ? new OperatorError(error.message)
+      : error;
+  });

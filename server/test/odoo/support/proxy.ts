@@ -5,7 +5,8 @@ import { text } from 'node:stream/consumers';
 import { ODOO_URL } from './desk';
 
 export interface Exchange {
-  /** Set it before `forward` to send Odoo another key. */
+  /** Set these two before `forward` to send Odoo something else. */
+  call: string;
   authorization: string;
   /** Set it to misdate Odoo's reply. */
   date?: string;
@@ -35,9 +36,10 @@ export async function startProxy() {
     let answer: { status: number; body: string; date: string } | undefined;
     let settled = false;
     const exchange: Exchange = {
+      call,
       authorization,
       async forward() {
-        const reply = await fetch(ODOO_URL + path, {
+        const reply = await fetch(`${ODOO_URL}/json/2/${exchange.call}`, {
           method: 'POST',
           headers: {
             authorization: exchange.authorization,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { OperatorError } from '../../../operatorError';
 import type { OdooClient } from './client';
 
 /** The stages of a fresh Odoo. A status is written as the first of its stages. */
@@ -41,7 +42,7 @@ export function parseStages(setting = ''): Stages {
     const [, status = '', ids = ''] =
       entry.match(/^(\w+)=(\d{1,9}(?:,\d{1,9})*)$/) ?? [];
     if (!Object.hasOwn(stages, status)) {
-      throw new Error(
+      throw new OperatorError(
         `ODOO_STAGES: "${entry}" is not STATUS=ID or STATUS=ID,ID. The statuses are ${Object.keys(stages).join(', ')}.`,
       );
     }
@@ -51,7 +52,7 @@ export function parseStages(setting = ''): Stages {
     const ids = [...open, end].flatMap(status => stages[status]);
     const repeated = ids.find((id, index) => ids.indexOf(id) !== index);
     if (repeated !== undefined) {
-      throw new Error(
+      throw new OperatorError(
         `ODOO_STAGES: ${title} stage ${repeated} stands for two statuses. Give each of ${[...open, end].join(', ')} its own.`,
       );
     }
