@@ -87,7 +87,8 @@ export const leadMapping: WritableMapping<'lead'> = {
 
   async write({ name, contact, status, source }, raw, { references, stages }) {
     const columns: Columns = {
-      ...(!raw && { type: 'opportunity' }),
+      // With no salesperson, a new lead is open to all of them; the default is the sync user.
+      ...(!raw && { type: 'opportunity', user_id: false }),
       ...(name !== undefined && { name }),
       ...(status && statusColumns(status, raw && parse(raw), stages)),
     };
