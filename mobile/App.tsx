@@ -1,0 +1,30 @@
+import { ThemeProvider } from '@shopify/restyle';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import i18n from './i18n';
+import { Root } from './src/app/Root';
+import { queryClient } from './src/services/queryClient';
+import { usePreferences } from './src/store/preferences';
+import { themes } from './src/styles/theme';
+
+export default function App(): ReactElement {
+  const theme = usePreferences(state => state.theme);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider theme={themes[theme]}>
+            <QueryClientProvider client={queryClient}>
+              <StatusBar barStyle={theme === 'dark' ? 'light-content' : 'dark-content'} />
+              <Root />
+            </QueryClientProvider>
+          </ThemeProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+
+
+export type ChallengesParams = Record<never, never>;
+
+export const challengesArea: Area<ChallengesParams> = {};

@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+
+
+export type CrmParams = Record<never, never>;
+
+export const crmArea: Area<CrmParams> = {};

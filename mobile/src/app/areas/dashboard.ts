@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+
+
+export type DashboardParams = Record<never, never>;
+
+export const dashboardArea: Area<DashboardParams> = {};

@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+
+
+export type DocumentsParams = Record<never, never>;
+
+export const documentsArea: Area<DocumentsParams> = {};

@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+
+
+export type IntroParams = { IntroFlight: undefined };
+
+export const introArea: Area<IntroParams> = {};

@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+
+
+export type NewsParams = Record<never, never>;
+
+export const newsArea: Area<NewsParams> = {};

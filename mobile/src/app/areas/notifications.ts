@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+
+
+export type NotificationsParams = Record<never, never>;
+
+export const notificationsArea: Area<NotificationsParams> = {};

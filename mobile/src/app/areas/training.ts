@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+
+
+export type TrainingParams = Record<never, never>;
+
+export const trainingArea: Area<TrainingParams> = {};

@@ -1,0 +1,45 @@
+import { localeSchema } from '@flight-school/domain/people';
+import type { ReactElement } from 'react';
+import { Badge, Button, Card, Screen, Segmented } from '../../../components';
+import { useUser } from '../../../hooks/useUser';
+import { signOut } from '../../../services/account/session';
+import { askToConfirm } from '../../../store/confirmation';
+import { usePreferences } from '../../../store/preferences';
+import { useLanguage, useT } from '../../../translation/useT';
+import { areas } from '../../areas';
+import { AreaSlot } from '../../navigation/AreaSlot';
+
+const THEMES = ['dark', 'light'] as const;
+
+export function SettingsScreen(): ReactElement {
+  const t = useT();
+  const user = useUser();
+  const language = useLanguage();
+  const theme = usePreferences(state => state.theme);
+
+  async function leave(): Promise<void> {
+    const counts = await Promise.all(areas.map(area => area.countUnsent?.(user.id) ?? 0));
+    const count = counts.reduce((sum, each) => sum + each, 0);
+    const agreed = count === 0 || (await askToConfirm({
+      title: t('account.unsent.title'),
+      message: t('account.unsent.message', { count }),
+      confirmLabel: t('account.signOut'),
+      destructive: true,
+    }));
+    if (agreed) {
+      await signOut();
+    }
+  }
+
+  return (
+    <Screen>
+      <Card icon="account-outline" title={user.name} detail={user.email} right={<Badge label={t(`common.roles.${user.role}`)} />} />
+      <Segmented label={t('account.language')} value={language} onChange={chosen => usePreferences.setState({ language: chosen })}
+        options={localeSchema.options.map(value => ({ value, label: t(`account.languages.${value}`) }))} />
+      <Segmented label={t('account.theme')} value={theme} onChange={chosen => usePreferences.setState({ theme: chosen })}
+        options={THEMES.map(value => ({ value, label: t(`account.themes.${value}`) }))} />
+      <AreaSlot name="settingsSection" />
+      <Button variant="quiet" icon="logout" label={t('account.signOut')} onPress={leave} />
+    </Screen>
+  );
+}

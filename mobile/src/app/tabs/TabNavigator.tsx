@@ -1,0 +1,33 @@
+import { createBottomTabNavigator, type BottomTabBarProps, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { useT } from '../../translation/useT';
+import { areas } from '../areas';
+import { TabHeader } from '../navigation/Header';
+import type { TabParams } from '../navigation/params';
+import { RoleGate } from '../navigation/RoleGate';
+import { tabSpecs } from '../navigation/routes';
+import { MoreScreen, StaffScreen } from './MenuScreen/MenuScreen';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const header = (props: BottomTabHeaderProps): ReactElement => <TabHeader {...props} />;
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+function componentOf(name: keyof TabParams): ComponentType {
+  const declared = areas.find(area => area.tabs?.[name])?.tabs?.[name];
+  return declared?.() ?? (name === 'Staff' ? StaffScreen : MoreScreen);
+}
+
+/** Every tab is a route, so that a link to another role's tab is refused in words. */
+export function TabNavigator(): ReactElement {
+  const t = useT();
+  return (
+    <Tabs.Navigator tabBar={tabBar} screenOptions={{ header }}>
+      {tabSpecs.map(({ name, roles }) => (
+        <Tabs.Screen key={name} name={name} getComponent={() => componentOf(name)} options={{ title: t(`common.tabs.${name}`) }}
+          layout={({ children }) => <RoleGate roles={roles}>{children}</RoleGate>} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

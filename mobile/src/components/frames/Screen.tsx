@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../styles/spacing';
+import { Frame, usePullToRefresh, type FrameProps } from './Frame';
+import { Pending, usableData, type Read } from './Loaded';
+
+type Content<Data> = ReactNode | ((data: Data) => ReactNode);
+
+interface ScreenProps<Data> extends Omit<FrameProps, 'footer'> {
+  /** Its loading, failure and age are shown, and content waits for its data. */
+  query?: Read<Data>;
+  /** False gives the content the whole area, unpadded. */
+  scroll?: boolean;
+  footer?: Content<Data>;
+  children: Content<Data>;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.l, padding: spacing.l },
+});
+
+export function Screen<Data = undefined>({ query, scroll = true, footer, children, ...frame }: ScreenProps<Data>): ReactElement {
+  const pullToRefresh = usePullToRefresh();
+  const data = query && usableData(query);
+  if (query && data === undefined) {
+    return <Frame {...frame} query={query}><Pending query={query} /></Frame>;
+  }
+  const render = (content: Content<Data>): ReactNode =>
+    typeof content === 'function' ? content(data as Data) : content;
+
+  return (
+    <Frame {...frame} query={query} footer={render(footer)}>
+      {scroll ? (
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" refreshControl={query && pullToRefresh}>
+          {render(children)}
+        </ScrollView>
+      ) : render(children)}
+    </Frame>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { useT } from '../../translation/useT';
+import { SearchBox } from '../fields/SearchBox';
+import { Box } from '../ui/Box';
+import { Icon } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+import { Dialog } from './Dialog';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  disabled?: boolean;
+}
+
+/** Given when the server does the searching and paging of `options`. */
+export interface RemoteOptions {
+  onSearch(text: string): void;
+  onEndReached?(): void;
+  loading: boolean;
+  failure?: string;
+}
+
+interface OptionsDialogProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  remote?: RemoteOptions;
+  onPick(value: Value): void;
+  onClose(): void;
+}
+
+const SEARCH_FROM_OPTIONS = 9;
+
+// Ł is the one Polish letter that does not decompose.
+const fold = (text: string): string =>
+  text.toLowerCase().normalize('NFD').replace(/[\u0300-\u036f]/g, '').replace(/ł/g, 'l');
+
+export function OptionsDialog<Value>({ title, options, value, remote, onPick, onClose }: OptionsDialogProps<Value>): ReactElement {
+  const t = useT();
+  const [search, setSearch] = useState('');
+  const searchable = remote !== undefined || options.length >= SEARCH_FROM_OPTIONS;
+  const sought = fold(search.trim());
+  const shown = remote || !sought ? options : options.filter(({ label, detail = '' }) => fold(`${label} ${detail}`).includes(sought));
+
+  return (
+    <Dialog title={title} onClose={onClose} scroll={false}>
+      {searchable && <SearchBox value={search} onChange={text => { setSearch(text); remote?.onSearch(text); }} />}
+      <Box flexShrink={1} height={searchable ? 380 : undefined}>
+        <FlatList data={shown} keyExtractor={option => String(option.value)} keyboardShouldPersistTaps="handled" initialNumToRender={12} onEndReached={remote?.onEndReached}
+          ListEmptyComponent={
+            <Box padding="xl">
+              {remote?.loading ? <Spinner /> : <Text variant="note" textAlign="center">{remote?.failure ?? t('common.noMatches')}</Text>}
+            </Box>
+          }
+          renderItem={({ item }) => {
+            const chosen = item.value === value;
+            return (
+              <Tappable role="radio" aria-checked={chosen} disabled={item.disabled} onPress={() => onPick(item.value)}
+                flexDirection="row" alignItems="center" gap="s" padding="m" borderRadius="control" backgroundColor={chosen ? 'accentSoft' : 'transparent'}>
+                <Box flex={1}>
+                  <Text>{item.label}</Text>
+                  {item.detail ? <Text variant="note">{item.detail}</Text> : null}
+                </Box>
+                {chosen && <Icon name="check" color="accent" />}
+              </Tappable>
+            );
+          }} />
+      </Box>
+    </Dialog>
+  );
+}

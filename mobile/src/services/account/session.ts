@@ -1,0 +1,74 @@
+import type { Session } from '@flight-school/domain/auth';
+import { userSchema, type User } from '@flight-school/domain/people';
+import { secureStore } from '../../platform/secureStore';
+import { storage } from '../../platform/storage';
+import { useSession } from '../../store/session';
+import { authHeaders, client, watchRefusals } from '../api';
+import { clearCache, refreshReads } from '../queryClient';
+
+/** The member whose data this device has cached. */
+const MEMBER_KEY = 'session/member';
+
+export type Cleanup = (userId: string) => Promise<void> | void;
+
+let cleanups: Cleanup[] = [];
+let closing: Promise<unknown> = Promise.resolve();
+
+async function storedMember(): Promise<User | null> {
+  const stored = await storage.getItem(MEMBER_KEY);
+  return userSchema.safeParse(JSON.parse(stored ?? 'null')).data ?? null;
+}
+
+async function forgetMember(userId: string): Promise<void> {
+  await Promise.allSettled(cleanups.map(async cleanup => cleanup(userId)));
+  await clearCache();
+  await storage.removeItem(MEMBER_KEY);
+}
+
+export async function rememberUser(user: User): Promise<void> {
+  useSession.setState({ user });
+  await storage.setItem(MEMBER_KEY, JSON.stringify(user));
+}
+
+/** Ends the session on this device alone. */
+async function closeSession(): Promise<void> {
+  const { user } = useSession.getState();
+  useSession.setState({ status: 'signedOut', token: null });
+  closing = Promise.allSettled([secureStore.erase(), user && forgetMember(user.id)]);
+  await closing;
+}
+
+export async function openSession({ token, user }: Session): Promise<void> {
+  await closing;
+  const previous = await storedMember();
+  if (previous && previous.id !== user.id) {
+    await forgetMember(previous.id);
+  }
+  await secureStore.write(token);
+  await rememberUser(user);
+  useSession.setState({ status: 'signedIn', token });
+}
+
+export async function signOut(): Promise<void> {
+  // Offline, the server's copy of the token is left to expire.
+  client.post('/auth/sign-out', {}, { headers: authHeaders() }).catch(() => {});
+  await closeSession();
+}
+
+/** Resumes the last session from the device, without waiting for the network. */
+export async function restoreSession(onForget: Cleanup[]): Promise<void> {
+  cleanups = onForget;
+  watchRefusals(status => {
+    if (status === 401) {
+      closeSession();
+    } else if (status === 403) {
+      refreshReads(['/me']);
+    }
+  });
+  const [user, token] = await Promise.all([storedMember(), secureStore.read()]).catch(
+    () => [null, null],
+  );
+  useSession.setState(
+    user && token ? { status: 'signedIn', user, token } : { status: 'signedOut', token: null },
+  );
+}

@@ -1,0 +1,124 @@
+import { problemSchema } from '@flight-school/domain/problem';
+import axios, { type AxiosError, type AxiosResponse } from 'axios';
+import type { z } from 'zod';
+import { serverUrl } from '../platform/serverUrl';
+import { serverNow, setOnline, useConnection } from '../store/connection';
+import { useSession } from '../store/session';
+import { ApiError, offlineError } from './ApiError';
+
+const TIMEOUT_MS = 15_000;
+/** The Date header counts whole seconds and arrives late. */
+const CLOCK_TOLERANCE_MS = 5_000;
+
+type Params = Record<string, string | number | boolean | null | undefined>;
+
+/** A request and the shape of its reply. Services build these; hooks send them. */
+export interface Call<Reply> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  schema: z.ZodType<Reply>;
+  params?: Params;
+  data?: unknown;
+  timeout?: number;
+}
+
+export const get = <Reply>(
+  url: string,
+  schema: z.ZodType<Reply>,
+  params?: Params,
+): Call<Reply> => ({ method: 'GET', url, schema, params });
+
+const writeWith =
+  (method: Call<unknown>['method']) =>
+  <Reply>(url: string, schema: z.ZodType<Reply>, data: unknown = {}): Call<Reply> => ({
+    method,
+    url,
+    schema,
+    data,
+  });
+
+export const post = writeWith('POST');
+export const put = writeWith('PUT');
+export const patch = writeWith('PATCH');
+export const del = <Reply>(url: string, schema: z.ZodType<Reply>): Call<Reply> => ({
+  method: 'DELETE',
+  url,
+  schema,
+});
+
+/** For the few transfers that a native module makes in place of this client. */
+export function authHeaders(): { Authorization?: string } {
+  const { token } = useSession.getState();
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+export const client = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
+
+function noteAnswer({ headers, status }: AxiosResponse): void {
+  if (status < 500) {
+    setOnline(true);
+  }
+  const serverTime = Date.parse(String(headers.date));
+  if (Math.abs(serverTime - serverNow()) > CLOCK_TOLERANCE_MS) {
+    useConnection.setState({ clockOffsetMs: serverTime - Date.now() });
+  }
+}
+
+let onRefusal: (status: number) => void = () => {};
+
+/** Tells the session of refusals that were given to its current token. */
+export function watchRefusals(listener: typeof onRefusal): void {
+  onRefusal = listener;
+}
+
+function toApiError({ response, code, config }: AxiosError): ApiError {
+  if (!response) {
+    if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
+      return new ApiError({ code: 'timeout', message: 'No answer in time' });
+    }
+    setOnline(false);
+    return offlineError();
+  }
+  noteAnswer(response);
+  const sentWith = config?.headers.Authorization;
+  if (sentWith && sentWith === authHeaders().Authorization) {
+    onRefusal(response.status);
+  }
+  // A proxy in front of the server answers in its own format.
+  const problem = problemSchema.safeParse(response.data).data ?? {
+    code: response.status === 413 ? 'too_large' : 'unavailable',
+    message: `HTTP ${response.status}`,
+  };
+  return new ApiError(problem, response.status);
+}
+
+client.interceptors.request.use(config => {
+  config.headers.set(authHeaders(), false);
+  return config;
+});
+
+client.interceptors.response.use(
+  response => {
+    noteAnswer(response);
+    return response;
+  },
+  (error: AxiosError) =>
+    Promise.reject(error.code === 'ERR_CANCELED' ? error : toApiError(error)),
+);
+
+/** Resolves with the checked reply, or rejects with an `ApiError`. */
+export async function send<Reply>(
+  { schema, ...request }: Call<Reply>,
+  options: { signal?: AbortSignal; idempotencyKey?: string } = {},
+): Promise<Reply> {
+  const { data, status } = await client.request<unknown>({
+    ...request,
+    signal: options.signal,
+    headers: { 'Idempotency-Key': options.idempotencyKey },
+  });
+  const reply = schema.safeParse(status === 204 ? null : data);
+  if (!reply.success) {
+    throw new ApiError({ code: 'bad_reply', message: reply.error.message }, status);
+  }
+  return reply.data;
+}

@@ -1,0 +1,54 @@
+import {
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
+import { keysUnder, MAX_VALUE_BYTES, storage } from '../platform/storage';
+
+const PREFIX = 'cache';
+const KEPT_PER_SUBJECT = 40;
+
+export const persister = experimental_createQueryPersister({
+  prefix: PREFIX,
+  maxAge: Infinity,
+  refetchOnRestore: 'always',
+  storage: {
+    getItem: key => storage.getItem(key),
+    removeItem: key => storage.removeItem(key),
+    // An oversized reply leaves the last one that fitted, with its true age.
+    setItem: (key, value) =>
+      new TextEncoder().encode(value).length < MAX_VALUE_BYTES &&
+      storage.setItem(key, value),
+  },
+});
+
+/** The `bookings` of `/bookings/42`, or the `staff/users` of `/staff/users/7`. */
+const subjectOf = (key: string): string =>
+  /"\/((?:staff\/)?[^/"]+)/.exec(key)?.[1] ?? key;
+
+const savedAt = (value: string | null | undefined): number =>
+  value ? (JSON.parse(value) as PersistedQuery).state.dataUpdatedAt : 0;
+
+/** Keeps the newest replies of each subject, so that one cannot push out another. */
+export async function pruneStoredReplies(): Promise<void> {
+  const bySubject = new Map<string, string[]>();
+  for (const key of await keysUnder(PREFIX)) {
+    const subject = subjectOf(key);
+    bySubject.set(subject, [...(bySubject.get(subject) ?? []), key]);
+  }
+  for (const keys of bySubject.values()) {
+    if (keys.length > KEPT_PER_SUBJECT) {
+      const values = await storage.getMany(keys);
+      const newestFirst = keys
+        .map(key => ({ key, at: savedAt(values[key]) }))
+        .sort((a, b) => b.at - a.at);
+      await storage.removeMany(
+        newestFirst.slice(KEPT_PER_SUBJECT).map(({ key }) => key),
+      );
+    }
+  }
+}
+
+export async function eraseStoredReplies(exceptSubject: string): Promise<void> {
+  const keys = await keysUnder(PREFIX);
+  await storage.removeMany(keys.filter(key => subjectOf(key) !== exceptSubject));
+}

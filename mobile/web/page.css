@@ -1,0 +1,50 @@
+@font-face {
+ font-family: 'Inter-Regular';
+ src: url('inter-ui/web/Inter-Regular.woff2');
+ font-display: swap;
+}
+
+@font-face {
+ font-family: 'Inter-Medium';
+ src: url('inter-ui/web/Inter-Medium.woff2');
+ font-display: swap;
+}
+
+@font-face {
+ font-family: 'Inter-SemiBold';
+ src: url('inter-ui/web/Inter-SemiBold.woff2');
+ font-display: swap;
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  font-display: block;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: #111;
+  -webkit-font-smoothing: antialiased;
+}
+
+/* The screens are made for a phone, so a wide window shows them as a column. */
+#root {
+  display: flex;
+  max-width: 720px;
+  margin: 0 auto;
+  overflow: hidden;
+}
+
+/* A field's own border shows its focus. */
+input,
+textarea {
+  outline: none;
+}
