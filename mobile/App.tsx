@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import i18n from './i18n';
 import { Root } from './src/app/Root';
 import { queryClient } from './src/services/queryClient';
@@ -19,7 +22,9 @@ export default function App(): ReactElement {
         <I18nextProvider i18n={i18n}>
           <ThemeProvider theme={themes[theme]}>
             <QueryClientProvider client={queryClient}>
-              <StatusBar barStyle={theme === 'dark' ? 'light-content' : 'dark-content'} />
+              <StatusBar
+                barStyle={theme === 'dark' ? 'light-content' : 'dark-content'}
+              />
               <Root />
             </QueryClientProvider>
           </ThemeProvider>

@@ -23,7 +23,9 @@ i18n.use(initReactI18next).init({
 
 // Lets a string say {{missingMin, duration}} or {{start, dateTime}}.
 for (const name of ['duration', 'date', 'day', 'time', 'dateTime'] as const) {
-  i18n.services.formatter?.add(name, value => currentFormat()[name](value as never));
+  i18n.services.formatter?.add(name, value =>
+    currentFormat()[name](value as never),
+  );
 }
 
 usePreferences.subscribe(() => {

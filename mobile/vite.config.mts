@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { defaultClientConditions, defineConfig } from 'vite';
+import { defineConfig } from 'vite';
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -12,8 +12,11 @@ export default defineConfig({
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
-    conditions: [...defaultClientConditions],
-    extensions: [...extensions.map(end => `.web${end}`), ...extensions, '.json'],
+    extensions: [
+      ...extensions.map(end => `.web${end}`),
+      ...extensions,
+      '.json',
+    ],
   },
   build: {
     outDir: here('../dist/app'),
@@ -22,6 +25,9 @@ export default defineConfig({
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
     // React Native libraries publish JSX in .js files.
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      checks: { moduleLevelDirective: false },
+    },
   },
 });

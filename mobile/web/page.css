@@ -1,19 +1,19 @@
 @font-face {
- font-family: 'Inter-Regular';
- src: url('inter-ui/web/Inter-Regular.woff2');
- font-display: swap;
+  font-family: 'Inter-Regular';
+  src: url('../assets/fonts/Inter-Regular.ttf');
+  font-display: swap;
 }
 
 @font-face {
- font-family: 'Inter-Medium';
- src: url('inter-ui/web/Inter-Medium.woff2');
- font-display: swap;
+  font-family: 'Inter-Medium';
+  src: url('../assets/fonts/Inter-Medium.ttf');
+  font-display: swap;
 }
 
 @font-face {
- font-family: 'Inter-SemiBold';
- src: url('inter-ui/web/Inter-SemiBold.woff2');
- font-display: swap;
+  font-family: 'Inter-SemiBold';
+  src: url('../assets/fonts/Inter-SemiBold.ttf');
+  font-display: swap;
 }
 
 @font-face {

@@ -100,7 +100,10 @@ export function useForm<Values extends object, Input>({
   useLeaveGuard(guard && dirty, { mayLeave: () => saving.current });
 
   // Errors wait for the first attempt to save, then follow each keystroke.
-  const errors = (formik.submitCount > 0 ? formik.errors : {}) as Record<string, string>;
+  const errors = (formik.submitCount > 0 ? formik.errors : {}) as Record<
+    string,
+    string
+  >;
   const [firstWrong] = Object.keys(errors);
   const invalid =
     firstWrong === undefined

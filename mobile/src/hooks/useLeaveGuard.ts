@@ -17,7 +17,10 @@ interface GuardOptions {
 }
 
 /** Asks before the screen closes while `unsaved` holds. */
-export function useLeaveGuard(unsaved: boolean, { question, mayLeave }: GuardOptions = {}): void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  { question, mayLeave }: GuardOptions = {},
+): void {
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
     if (mayLeave?.() || (await askToConfirm(question ?? discardQuestion()))) {

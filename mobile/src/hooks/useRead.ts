@@ -21,7 +21,11 @@ interface ReadOptions {
   refetchInterval?: number | false;
 }
 
-function settingsFrom({ persist = true, keepPrevious, ...rest }: ReadOptions): object {
+function settingsFrom({
+  persist = true,
+  keepPrevious,
+  ...rest
+}: ReadOptions): object {
   return {
     ...rest,
     persister: persist ? persister.persisterFn : undefined,
@@ -42,7 +46,10 @@ export function useRead<Reply>(
 }
 
 /** Fills the cache ahead of need, so that a screen opens at once and offline. */
-export function prefetch<Reply>(call: Call<Reply>, options: ReadOptions = {}): Promise<void> {
+export function prefetch<Reply>(
+  call: Call<Reply>,
+  options: ReadOptions = {},
+): Promise<void> {
   return queryClient.prefetchQuery({
     queryKey: keyOf(call),
     queryFn: ({ signal }) => send(call, { signal }),
@@ -63,7 +70,10 @@ export function usePagedRead<Item>(
   return useInfiniteQuery({
     queryKey: [...keyOf(call), 'pages'],
     queryFn: ({ signal, pageParam }) =>
-      send({ ...call, params: { ...call.params, cursor: pageParam } }, { signal }),
+      send(
+        { ...call, params: { ...call.params, cursor: pageParam } },
+        { signal },
+      ),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     select: allItems<Item>,

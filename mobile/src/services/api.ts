@@ -30,7 +30,11 @@ export const get = <Reply>(
 
 const writeWith =
   (method: Call<unknown>['method']) =>
-  <Reply>(url: string, schema: z.ZodType<Reply>, data: unknown = {}): Call<Reply> => ({
+  <Reply>(
+    url: string,
+    schema: z.ZodType<Reply>,
+    data: unknown = {},
+  ): Call<Reply> => ({
     method,
     url,
     schema,
@@ -40,7 +44,10 @@ const writeWith =
 export const post = writeWith('POST');
 export const put = writeWith('PUT');
 export const patch = writeWith('PATCH');
-export const del = <Reply>(url: string, schema: z.ZodType<Reply>): Call<Reply> => ({
+export const del = <Reply>(
+  url: string,
+  schema: z.ZodType<Reply>,
+): Call<Reply> => ({
   method: 'DELETE',
   url,
   schema,
@@ -118,7 +125,10 @@ export async function send<Reply>(
   });
   const reply = schema.safeParse(status === 204 ? null : data);
   if (!reply.success) {
-    throw new ApiError({ code: 'bad_reply', message: reply.error.message }, status);
+    throw new ApiError(
+      { code: 'bad_reply', message: reply.error.message },
+      status,
+    );
   }
   return reply.data;
 }

@@ -50,5 +50,7 @@ export async function pruneStoredReplies(): Promise<void> {
 
 export async function eraseStoredReplies(exceptSubject: string): Promise<void> {
   const keys = await keysUnder(PREFIX);
-  await storage.removeMany(keys.filter(key => subjectOf(key) !== exceptSubject));
+  await storage.removeMany(
+    keys.filter(key => subjectOf(key) !== exceptSubject),
+  );
 }

@@ -13,17 +13,42 @@ const darkTheme = createTheme({
   spacing,
   borderRadii,
   textVariants: {
-    defaults: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22, color: 'text' },
-    display: { fontFamily: fonts.semiBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
-    title: { fontFamily: fonts.semiBold, fontSize: 25, lineHeight: 31, letterSpacing: -0.4 },
-    heading: { fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+    defaults: {
+      fontFamily: fonts.regular,
+      fontSize: 16,
+      lineHeight: 22,
+      color: 'text',
+    },
+    display: {
+      fontFamily: fonts.semiBold,
+      fontSize: 30,
+      lineHeight: 36,
+      letterSpacing: -0.6,
+    },
+    title: {
+      fontFamily: fonts.semiBold,
+      fontSize: 25,
+      lineHeight: 31,
+      letterSpacing: -0.4,
+    },
+    heading: {
+      fontFamily: fonts.semiBold,
+      fontSize: 20,
+      lineHeight: 26,
+      letterSpacing: -0.2,
+    },
     strong: { fontFamily: fonts.semiBold },
     label: { fontFamily: fonts.medium },
     body: {},
     small: { fontSize: 14, lineHeight: 20 },
     smallLabel: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
     note: { fontSize: 14, lineHeight: 20, color: 'muted' },
-    caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16, color: 'muted' },
+    caption: {
+      fontFamily: fonts.medium,
+      fontSize: 12,
+      lineHeight: 16,
+      color: 'muted',
+    },
   },
 });
 

@@ -6,4 +6,7 @@ import { createFormat, type Format } from '../utils/format';
 
 /** The formatters for code outside a component. Components call `useFormat`. */
 export const currentFormat = (): Format =>
-  createFormat(i18n.language as Locale, cachedReply(readSchool())?.timeZone ?? 'UTC');
+  createFormat(
+    i18n.language as Locale,
+    cachedReply(readSchool())?.timeZone ?? 'UTC',
+  );

@@ -23,7 +23,9 @@ export function errorText(error: unknown): string {
 /** Expects an issue from a parse with `reportInput`. */
 export function issueText(issue: z.core.$ZodIssue): string {
   if (issue.code === 'custom') {
-    return lookUp(`rules.${issue.params?.rule}`, issue.params ?? {}) ?? issue.message;
+    return (
+      lookUp(`rules.${issue.params?.rule}`, issue.params ?? {}) ?? issue.message
+    );
   }
   if (issue.input === '' || issue.input === null || issue.input === undefined) {
     return t('common.field.required');
@@ -31,21 +33,37 @@ export function issueText(issue: z.core.$ZodIssue): string {
   switch (issue.code) {
     case 'too_small':
       return t(
-        issue.origin === 'string' ? 'common.field.minLength' : 'common.field.min',
+        issue.origin === 'string'
+          ? 'common.field.minLength'
+          : 'common.field.min',
         { count: Number(issue.minimum) },
       );
     case 'too_big':
       return t(
-        issue.origin === 'string' ? 'common.field.maxLength' : 'common.field.max',
+        issue.origin === 'string'
+          ? 'common.field.maxLength'
+          : 'common.field.max',
         { count: Number(issue.maximum) },
       );
     case 'not_multiple_of':
       return t('common.field.multiple', { step: issue.divisor });
     case 'invalid_type':
-      return t(issue.expected === 'int' ? 'common.field.whole' : 'common.field.invalid');
+      return t(
+        issue.expected === 'int'
+          ? 'common.field.whole'
+          : 'common.field.invalid',
+      );
     case 'invalid_format':
-      return t(issue.format === 'email' ? 'common.field.email' : 'common.field.invalid');
+      return t(
+        issue.format === 'email'
+          ? 'common.field.email'
+          : 'common.field.invalid',
+      );
     default:
-      return t(issue.input === false ? 'common.field.required' : 'common.field.invalid');
+      return t(
+        issue.input === false
+          ? 'common.field.required'
+          : 'common.field.invalid',
+      );
   }
 }

@@ -15,4 +15,5 @@ export type Translate = TFunction;
 
 export const useT = (): Translate => useTranslation().t;
 
-export const useLanguage = (): Locale => useTranslation().i18n.language as Locale;
+export const useLanguage = (): Locale =>
+  useTranslation().i18n.language as Locale;

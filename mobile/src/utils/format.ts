@@ -46,7 +46,8 @@ const PLAIN_DATE_LENGTH = 10;
 
 const toInstant = (when: When): number => new Date(when).getTime();
 const minus = (minutes: number): string => (minutes < 0 ? '−' : '');
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+const capitalised = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);
 
 function duration(minutes: number): string {
   const hours = Math.floor(Math.abs(minutes) / 60);
@@ -71,7 +72,8 @@ export function createFormat(language: Locale, zone: string): Format {
   const day: Format['day'] = when => pattern(when, 'EEE d MMM');
   const time: Format['time'] = when => clockIn(toInstant(when), zone);
   const dateTime: Format['dateTime'] = when => `${day(when)}, ${time(when)}`;
-  const times: Format['times'] = ({ start, end }) => `${time(start)}–${time(end)}`;
+  const times: Format['times'] = ({ start, end }) =>
+    `${time(start)}–${time(end)}`;
 
   return {
     pattern,

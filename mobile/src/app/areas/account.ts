@@ -7,11 +7,26 @@ export type AccountParams = { SignIn: undefined; Settings: undefined };
 
 export const accountArea: Area<AccountParams> = {
   screens: {
-    SignIn: { screen: () => SignInScreen, path: 'sign-in', title: 'account.signIn', roles: 'guest' },
-    Settings: { screen: () => SettingsScreen, path: 'settings', title: 'account.settings' },
+    SignIn: {
+      screen: () => SignInScreen,
+      path: 'sign-in',
+      title: 'account.signIn',
+      roles: 'guest',
+    },
+    Settings: {
+      screen: () => SettingsScreen,
+      path: 'settings',
+      title: 'account.settings',
+    },
   },
   moreMenu: [
-    { label: 'account.settings', icon: 'cog-outline', tone: 'neutral', group: 'account', open: navigation => navigation.navigate('Settings') },
+    {
+      label: 'account.settings',
+      icon: 'cog-outline',
+      tone: 'neutral',
+      group: 'account',
+      open: navigation => navigation.navigate('Settings'),
+    },
   ],
   whileSignedIn: () => ProfileSync,
 };

@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type AdminParams = Record<never, never>;
 
 export const adminArea: Area<AdminParams> = {};

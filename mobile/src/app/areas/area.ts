@@ -4,7 +4,12 @@ import type { IconName } from '../../components';
 import type { Cleanup } from '../../services/account/session';
 import type { Tone } from '../../styles/palette';
 import type { TextKey } from '../../translation/useT';
-import type { AppNavigation, RootParams, ScreenProps, TabParams } from '../navigation/params';
+import type {
+  AppNavigation,
+  RootParams,
+  ScreenProps,
+  TabParams,
+} from '../navigation/params';
 
 /** A function, so that a phone loads the component's code only when it is shown. */
 export type Lazy<Props = object> = () => ComponentType<Props>;
@@ -23,7 +28,14 @@ export interface MenuRow {
   icon: IconName;
   tone: Tone;
   /** The heading that the row goes under. */
-  group: 'flying' | 'learning' | 'community' | 'account' | 'operations' | 'crm' | 'school';
+  group:
+    | 'flying'
+    | 'learning'
+    | 'community'
+    | 'account'
+    | 'operations'
+    | 'crm'
+    | 'school';
   open(navigation: AppNavigation): void;
   roles?: readonly Role[];
   /** A hook that gives the number on the row's badge. */

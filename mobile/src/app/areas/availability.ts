@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type AvailabilityParams = Record<never, never>;
 
 export const availabilityArea: Area<AvailabilityParams> = {};

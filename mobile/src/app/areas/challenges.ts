@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type ChallengesParams = Record<never, never>;
 
 export const challengesArea: Area<ChallengesParams> = {};

@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type CrmParams = Record<never, never>;
 
 export const crmArea: Area<CrmParams> = {};

@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type DashboardParams = Record<never, never>;
 
 export const dashboardArea: Area<DashboardParams> = {};

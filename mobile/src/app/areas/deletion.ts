@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type DeletionParams = Record<never, never>;
 
 export const deletionArea: Area<DeletionParams> = {};

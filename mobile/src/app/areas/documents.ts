@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type DocumentsParams = Record<never, never>;
 
 export const documentsArea: Area<DocumentsParams> = {};

@@ -16,7 +16,39 @@ import { theoryArea, type TheoryParams } from './theory';
 import { trainingArea, type TrainingParams } from './training';
 import { walletArea, type WalletParams } from './wallet';
 
-export type AreaParams = & DashboardParams & BookingParams & WalletParams & LogParams & TrainingParams & AvailabilityParams & DocumentsParams & TheoryParams & ChallengesParams & NewsParams & NotificationsParams & IntroParams & CrmParams & AdminParams & AccountParams & DeletionParams ;
+export type AreaParams = DashboardParams &
+  BookingParams &
+  WalletParams &
+  LogParams &
+  TrainingParams &
+  AvailabilityParams &
+  DocumentsParams &
+  TheoryParams &
+  ChallengesParams &
+  NewsParams &
+  NotificationsParams &
+  IntroParams &
+  CrmParams &
+  AdminParams &
+  AccountParams &
+  DeletionParams;
 
 /** In the order that their menu rows and settings appear. */
-export const areas: readonly Area<AreaParams>[] = [dashboardArea,bookingArea,walletArea,logArea,trainingArea,availabilityArea,documentsArea,theoryArea,challengesArea,newsArea,notificationsArea,introArea,crmArea,adminArea,accountArea,deletionArea,];
+export const areas: readonly Area<AreaParams>[] = [
+  dashboardArea,
+  bookingArea,
+  walletArea,
+  logArea,
+  trainingArea,
+  availabilityArea,
+  documentsArea,
+  theoryArea,
+  challengesArea,
+  newsArea,
+  notificationsArea,
+  introArea,
+  crmArea,
+  adminArea,
+  accountArea,
+  deletionArea,
+];

@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type IntroParams = { IntroFlight: undefined };
 
 export const introArea: Area<IntroParams> = {};

@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type NotificationsParams = Record<never, never>;
 
 export const notificationsArea: Area<NotificationsParams> = {};

@@ -1,7 +1,5 @@
 import type { Area } from './area';
 
-
-
 export type TheoryParams = Record<never, never>;
 
 export const theoryArea: Area<TheoryParams> = {};

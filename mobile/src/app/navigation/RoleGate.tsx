@@ -11,15 +11,33 @@ function DeadEnd({ reason }: { reason: 'refused' | 'missing' }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Screen>
-      <EmptyState icon={reason === 'refused' ? 'lock-outline' : 'map-marker-question-outline'}
-        title={t(`common.${reason}.title`)} message={t(`common.${reason}.message`)}
-        action={{ label: t('common.refused.home'), onPress: () => openTab(navigation, 'Dashboard') }} />
+      <EmptyState
+        icon={
+          reason === 'refused' ? 'lock-outline' : 'map-marker-question-outline'
+        }
+        title={t(`common.${reason}.title`)}
+        message={t(`common.${reason}.message`)}
+        action={{
+          label: t('common.refused.home'),
+          onPress: () => openTab(navigation, 'Dashboard'),
+        }}
+      />
     </Screen>
   );
 }
 
-export function RoleGate({ roles, children }: { roles: readonly Role[] | undefined; children: ReactNode }): ReactNode {
-  return admits(roles, useUser().role) ? children : <DeadEnd reason="refused" />;
+export function RoleGate({
+  roles,
+  children,
+}: {
+  roles: readonly Role[] | undefined;
+  children: ReactNode;
+}): ReactNode {
+  return admits(roles, useUser().role) ? (
+    children
+  ) : (
+    <DeadEnd reason="refused" />
+  );
 }
 
 export function MissingScreen({ route }: ScreenProps<'Missing'>): ReactElement {

@@ -1,5 +1,13 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useSchool } from '../../hooks/useSchool';
 import { usePreferences } from '../../store/preferences';
@@ -16,15 +24,26 @@ import { linkingOver, screenSpecs } from './routes';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
-const header = (props: NativeStackHeaderProps): ReactElement => <StackHeader {...props} />;
+const header = (props: NativeStackHeaderProps): ReactElement => (
+  <StackHeader {...props} />
+);
 
 function useNavigationTheme(): Theme {
   const colors = useColors();
-  const base = usePreferences(state => (state.theme === 'dark' ? DarkTheme : DefaultTheme));
+  const base = usePreferences(state =>
+    state.theme === 'dark' ? DarkTheme : DefaultTheme,
+  );
   return useMemo(
     () => ({
       ...base,
-      colors: { ...base.colors, primary: colors.accent, background: colors.page, card: colors.bar, text: colors.text, border: colors.border },
+      colors: {
+        ...base.colors,
+        primary: colors.accent,
+        background: colors.page,
+        card: colors.bar,
+        text: colors.text,
+        border: colors.border,
+      },
     }),
     [base, colors],
   );
@@ -35,25 +54,57 @@ export function RootNavigator(): ReactElement {
   const { name: schoolName } = useSchool();
   const theme = useNavigationTheme();
   const signedIn = useSession(state => state.status === 'signedIn');
-  const linking = useMemo(() => linkingOver(signedIn ? 'Tabs' : 'Welcome'), [signedIn]);
+  const linking = useMemo(
+    () => linkingOver(signedIn ? 'Tabs' : 'Welcome'),
+    [signedIn],
+  );
 
   return (
-    <NavigationContainer theme={theme} linking={linking}
-      documentTitle={{ formatter: options => [options?.title, schoolName].filter(Boolean).join(' · ') }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: options =>
+          [options?.title, schoolName].filter(Boolean).join(' · '),
+      }}
+    >
       <Stack.Navigator screenOptions={{ header }}>
         {signedIn ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-            <Stack.Screen name="Missing" component={MissingScreen} options={{ title: schoolName }} />
+            <Stack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              options={{ headerShown: false }}
+            />
+            <Stack.Screen
+              name="Missing"
+              component={MissingScreen}
+              options={{ title: schoolName }}
+            />
           </>
         ) : (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
+          <Stack.Screen
+            name="Welcome"
+            component={WelcomeScreen}
+            options={{ headerShown: false }}
+          />
         )}
         {screenSpecs
           .filter(({ roles }) => (roles === 'guest') !== signedIn)
           .map(({ name, screen, title, roles }) => (
-            <Stack.Screen key={name} name={name} getComponent={screen} options={{ title: t(title) }}
-              layout={roles === 'guest' ? undefined : ({ children }) => <RoleGate roles={roles}>{children}</RoleGate>} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={screen}
+              options={{ title: t(title) }}
+              layout={
+                roles === 'guest'
+                  ? undefined
+                  : ({ children }) => (
+                      <RoleGate roles={roles}>{children}</RoleGate>
+                    )
+              }
+            />
           ))}
       </Stack.Navigator>
       {signedIn && <AreaSlot name="whileSignedIn" />}

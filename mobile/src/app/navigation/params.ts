@@ -1,5 +1,11 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { AreaParams } from '../areas';
 import type { CalendarTabParams } from '../areas/booking';
 
@@ -19,11 +25,15 @@ export type RootParams = AreaParams & {
   Missing: undefined;
 };
 
-export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<
+  RootParams,
+  Name
+>;
 
 export type AppNavigation = NativeStackNavigationProp<RootParams>;
 
-export const useAppNavigation = (): AppNavigation => useNavigation<AppNavigation>();
+export const useAppNavigation = (): AppNavigation =>
+  useNavigation<AppNavigation>();
 
 /** Closes the screens over the tabs and shows one of them. */
 export function openTab<Name extends keyof TabParams>(
@@ -31,5 +41,9 @@ export function openTab<Name extends keyof TabParams>(
   screen: Name,
   params?: TabParams[Name],
 ): void {
-  navigation.navigate('Tabs', { screen, params } as NavigatorScreenParams<TabParams>, { pop: true });
+  navigation.navigate(
+    'Tabs',
+    { screen, params } as NavigatorScreenParams<TabParams>,
+    { pop: true },
+  );
 }

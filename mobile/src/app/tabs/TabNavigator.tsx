@@ -1,4 +1,8 @@
-import { createBottomTabNavigator, type BottomTabBarProps, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabHeaderProps,
+} from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { useT } from '../../translation/useT';
 import { areas } from '../areas';
@@ -11,8 +15,12 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const header = (props: BottomTabHeaderProps): ReactElement => <TabHeader {...props} />;
-const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+const header = (props: BottomTabHeaderProps): ReactElement => (
+  <TabHeader {...props} />
+);
+const tabBar = (props: BottomTabBarProps): ReactElement => (
+  <TabBar {...props} />
+);
 
 function componentOf(name: keyof TabParams): ComponentType {
   const declared = areas.find(area => area.tabs?.[name])?.tabs?.[name];
@@ -25,8 +33,15 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator tabBar={tabBar} screenOptions={{ header }}>
       {tabSpecs.map(({ name, roles }) => (
-        <Tabs.Screen key={name} name={name} getComponent={() => componentOf(name)} options={{ title: t(`common.tabs.${name}`) }}
-          layout={({ children }) => <RoleGate roles={roles}>{children}</RoleGate>} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          getComponent={() => componentOf(name)}
+          options={{ title: t(`common.tabs.${name}`) }}
+          layout={({ children }) => (
+            <RoleGate roles={roles}>{children}</RoleGate>
+          )}
+        />
       ))}
     </Tabs.Navigator>
   );

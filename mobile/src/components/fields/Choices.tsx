@@ -14,21 +14,55 @@ interface ChoiceProps<Value> extends FieldProps {
   hideLabel?: boolean;
 }
 
-function Framed({ hideLabel, children, ...field }: FieldProps & { hideLabel?: boolean; children: ReactElement }): ReactElement {
+function Framed({
+  hideLabel,
+  children,
+  ...field
+}: FieldProps & { hideLabel?: boolean; children: ReactElement }): ReactElement {
   return hideLabel ? children : <FieldFrame {...field}>{children}</FieldFrame>;
 }
 
 /** Two to four short choices in one bar. */
-export function Segmented<Value>({ options, value, onChange, ...field }: ChoiceProps<Value>): ReactElement {
+export function Segmented<Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: ChoiceProps<Value>): ReactElement {
   return (
     <Framed {...field}>
-      <Box role="radiogroup" aria-label={field.label} flexDirection="row" borderWidth={1} borderRadius="control" borderColor={field.error ? 'error' : 'border'} backgroundColor="input">
+      <Box
+        role="radiogroup"
+        aria-label={field.label}
+        flexDirection="row"
+        borderWidth={1}
+        borderRadius="control"
+        borderColor={field.error ? 'error' : 'border'}
+        backgroundColor="input"
+      >
         {options.map(option => {
           const chosen = option.value === value;
           return (
-            <Tappable key={String(option.value)} role="radio" aria-checked={chosen} disabled={field.disabled || option.disabled} onPress={() => onChange(option.value)}
-              flexGrow={1} flexShrink={1} justifyContent="center" paddingHorizontal="s" borderRadius="control" backgroundColor={chosen ? 'accentFill' : 'transparent'}>
-              <Text variant="smallLabel" textAlign="center" color={chosen ? 'onFill' : 'muted'}>{option.label}</Text>
+            <Tappable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={chosen}
+              disabled={field.disabled || option.disabled}
+              onPress={() => onChange(option.value)}
+              flexGrow={1}
+              flexShrink={1}
+              justifyContent="center"
+              paddingHorizontal="s"
+              borderRadius="control"
+              backgroundColor={chosen ? 'accentFill' : 'transparent'}
+            >
+              <Text
+                variant="smallLabel"
+                textAlign="center"
+                color={chosen ? 'onFill' : 'muted'}
+              >
+                {option.label}
+              </Text>
             </Tappable>
           );
         })}
@@ -38,16 +72,39 @@ export function Segmented<Value>({ options, value, onChange, ...field }: ChoiceP
 }
 
 /** Any number of choices, wrapped or, with `scroll`, on one line. */
-export function Chips<Value>({ options, value, onChange, scroll, ...field }: ChoiceProps<Value> & { scroll?: boolean }): ReactElement {
+export function Chips<Value>({
+  options,
+  value,
+  onChange,
+  scroll,
+  ...field
+}: ChoiceProps<Value> & { scroll?: boolean }): ReactElement {
   const chips = (
-    <Row role="radiogroup" aria-label={field.label} gap="s" flexWrap={scroll ? 'nowrap' : 'wrap'}>
+    <Row
+      role="radiogroup"
+      aria-label={field.label}
+      gap="s"
+      flexWrap={scroll ? 'nowrap' : 'wrap'}
+    >
       {options.map(option => {
         const chosen = option.value === value;
         return (
-          <Tappable key={String(option.value)} role="radio" aria-checked={chosen} disabled={field.disabled || option.disabled} onPress={() => onChange(option.value)}
-            justifyContent="center" paddingHorizontal="l" borderWidth={1} borderRadius="control"
-            borderColor={chosen ? 'accentFill' : 'border'} backgroundColor={chosen ? 'accentFill' : 'input'}>
-            <Text variant="smallLabel" color={chosen ? 'onFill' : 'text'}>{option.label}</Text>
+          <Tappable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            disabled={field.disabled || option.disabled}
+            onPress={() => onChange(option.value)}
+            justifyContent="center"
+            paddingHorizontal="l"
+            borderWidth={1}
+            borderRadius="control"
+            borderColor={chosen ? 'accentFill' : 'border'}
+            backgroundColor={chosen ? 'accentFill' : 'input'}
+          >
+            <Text variant="smallLabel" color={chosen ? 'onFill' : 'text'}>
+              {option.label}
+            </Text>
           </Tappable>
         );
       })}
@@ -56,8 +113,18 @@ export function Chips<Value>({ options, value, onChange, scroll, ...field }: Cho
   return (
     <Framed {...field}>
       {scroll ? (
-        <Box><ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">{chips}</ScrollView></Box>
-      ) : chips}
+        <Box>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            {chips}
+          </ScrollView>
+        </Box>
+      ) : (
+        chips
+      )}
     </Framed>
   );
 }

@@ -16,24 +16,59 @@ const LENGTH = 6;
 
 // One input lies over the boxes, so that pasting and autofill work. iOS ignores touches below this opacity.
 const styles = StyleSheet.create({
-  input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+  },
 });
 
-export function CodeField({ value, onChange, letters, autoFocus, ...field }: CodeFieldProps): ReactElement {
+export function CodeField({
+  value,
+  onChange,
+  letters,
+  autoFocus,
+  ...field
+}: CodeFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const unwanted = letters ? /[^A-Z0-9]/g : /\D/g;
   return (
     <FieldFrame {...field}>
       <Row gap="s">
         {Array.from({ length: LENGTH }, (_, index) => (
-          <InputBox key={index} aria-hidden flex={1} minHeight={56} justifyContent="center" error={field.error} focused={focused && index === Math.min(value.length, LENGTH - 1)}>
-            <Text variant="title" maxFontSizeMultiplier={1.3}>{value.charAt(index)}</Text>
+          <InputBox
+            key={index}
+            aria-hidden
+            flex={1}
+            minHeight={56}
+            justifyContent="center"
+            error={field.error}
+            focused={focused && index === Math.min(value.length, LENGTH - 1)}
+          >
+            <Text variant="title" maxFontSizeMultiplier={1.3}>
+              {value.charAt(index)}
+            </Text>
           </InputBox>
         ))}
-        <TextInput aria-label={field.label} style={styles.input} value={value}
-          onChangeText={text => onChange(text.toUpperCase().replace(unwanted, '').slice(0, LENGTH))}
-          onFocus={() => setFocused(true)} onBlur={() => setFocused(false)} inputMode={letters ? 'text' : 'numeric'}
-          autoCapitalize="characters" autoComplete="one-time-code" autoCorrect={false} autoFocus={autoFocus} caretHidden />
+        <TextInput
+          aria-label={field.label}
+          style={styles.input}
+          value={value}
+          onChangeText={text =>
+            onChange(text.toUpperCase().replace(unwanted, '').slice(0, LENGTH))
+          }
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          inputMode={letters ? 'text' : 'numeric'}
+          autoCapitalize="characters"
+          autoComplete="one-time-code"
+          autoCorrect={false}
+          autoFocus={autoFocus}
+          caretHidden
+        />
       </Row>
     </FieldFrame>
   );

@@ -14,7 +14,14 @@ interface DateFieldProps extends FieldProps {
   placeholder?: string;
 }
 
-export function DateField({ value, onChange, onClear, min, max, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  value,
+  onChange,
+  onClear,
+  min,
+  max,
+  ...field
+}: DateFieldProps): ReactElement {
   const format = useFormat();
   const [open, setOpen] = useState(false);
 
@@ -28,10 +35,27 @@ export function DateField({ value, onChange, onClear, min, max, ...field }: Date
   }, []);
 
   return (
-    <PickerField {...field} icon="calendar-blank-outline"
-      shown={value ? format.pattern(value, field.grow ? 'd MMM yyyy' : 'EEE d MMM yyyy') : undefined}
-      onOpen={() => setOpen(true)} onClear={value ? onClear : undefined}>
-      {open && <DatePicker title={field.label} value={value} min={min} max={max} onPick={pick} onClose={close} />}
+    <PickerField
+      {...field}
+      icon="calendar-blank-outline"
+      shown={
+        value
+          ? format.pattern(value, field.grow ? 'd MMM yyyy' : 'EEE d MMM yyyy')
+          : undefined
+      }
+      onOpen={() => setOpen(true)}
+      onClear={value ? onClear : undefined}
+    >
+      {open && (
+        <DatePicker
+          title={field.label}
+          value={value}
+          min={min}
+          max={max}
+          onPick={pick}
+          onClose={close}
+        />
+      )}
     </PickerField>
   );
 }

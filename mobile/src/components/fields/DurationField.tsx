@@ -13,27 +13,41 @@ interface DurationFieldProps extends FieldProps {
 
 type Parts = Record<'hours' | 'minutes', string>;
 
-const toMinutes = ({ hours, minutes }: Parts): number => /^\d*$/.test(hours + minutes) ? Number(hours) * 60 + Number(minutes) : NaN;
+const toMinutes = ({ hours, minutes }: Parts): number =>
+  /^\d*$/.test(hours + minutes) ? Number(hours) * 60 + Number(minutes) : NaN;
 
 const toParts = (total: number): Parts => ({
   hours: String(Math.floor(total / 60) || ''),
   minutes: String(total % 60 || ''),
 });
 
-export function DurationField({ value, onChange, ...field }: DurationFieldProps): ReactElement {
+export function DurationField({
+  value,
+  onChange,
+  ...field
+}: DurationFieldProps): ReactElement {
   const t = useT();
   const [typed, setTyped] = useState(() => toParts(value));
   const parts = Object.is(toMinutes(typed), value) ? typed : toParts(value);
 
   const box = (part: keyof Parts, unit: string): ReactElement => (
     <Box flex={1}>
-      <Input aria-label={t(`common.units.${part}Of`, { label: field.label })} value={parts[part]} placeholder="0"
-        keyboardType="number-pad" maxLength={5} selectTextOnFocus readOnly={field.disabled} error={field.error} right={<Unit>{unit}</Unit>}
+      <Input
+        aria-label={t(`common.units.${part}Of`, { label: field.label })}
+        value={parts[part]}
+        placeholder="0"
+        keyboardType="number-pad"
+        maxLength={5}
+        selectTextOnFocus
+        readOnly={field.disabled}
+        error={field.error}
+        right={<Unit>{unit}</Unit>}
         onChangeText={text => {
           const next = { ...parts, [part]: text };
           setTyped(next);
           onChange(toMinutes(next));
-        }} />
+        }}
+      />
     </Box>
   );
 

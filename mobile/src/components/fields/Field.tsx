@@ -23,18 +23,45 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, 'value'> {
   kind?: keyof typeof kinds;
 }
 
-export function Field({ label, hint, error, optional, disabled, grow, value, onChange, kind = 'text', ...input }: TextFieldProps): ReactElement {
+export function Field({
+  label,
+  hint,
+  error,
+  optional,
+  disabled,
+  grow,
+  value,
+  onChange,
+  kind = 'text',
+  ...input
+}: TextFieldProps): ReactElement {
   const t = useT();
   const [revealed, setRevealed] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';
   return (
     <FieldFrame {...{ label, hint, error, optional, grow }}>
-      <Input aria-label={label} value={value ?? ''} onChangeText={onChange} error={error} readOnly={disabled} secureTextEntry={secret && !revealed}
-        right={secret && (
-          <IconButton icon={revealed ? 'eye-off-outline' : 'eye-outline'} color="muted"
-            label={t(revealed ? 'common.hidePassword' : 'common.showPassword')} onPress={() => setRevealed(!revealed)} />
-        )}
-        {...kinds[kind]} {...input} />
+      <Input
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={onChange}
+        error={error}
+        readOnly={disabled}
+        secureTextEntry={secret && !revealed}
+        right={
+          secret && (
+            <IconButton
+              icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+              color="muted"
+              label={t(
+                revealed ? 'common.hidePassword' : 'common.showPassword',
+              )}
+              onPress={() => setRevealed(!revealed)}
+            />
+          )
+        }
+        {...kinds[kind]}
+        {...input}
+      />
     </FieldFrame>
   );
 }

@@ -19,15 +19,32 @@ export interface FieldProps {
 }
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
-  return error ? <Text role="alert" aria-live="polite" variant="small" color="error">{error}</Text> : null;
+  return error ? (
+    <Text role="alert" aria-live="polite" variant="small" color="error">
+      {error}
+    </Text>
+  ) : null;
 }
 
 /** The label over a control, and its hint or error beneath. */
-export function FieldFrame({ label, hint, error, optional, grow, children }: FieldProps & { children: ReactNode }): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  optional,
+  grow,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
   const t = useT();
   return (
-    <Box gap="xs" flex={grow ? 1 : undefined} alignSelf={grow ? 'flex-start' : undefined}>
-      <Text variant="smallLabel" color="muted">{optional ? `${label} (${t('common.optional')})` : label}</Text>
+    <Box
+      gap="xs"
+      flex={grow ? 1 : undefined}
+      alignSelf={grow ? 'flex-start' : undefined}
+    >
+      <Text variant="smallLabel" color="muted">
+        {optional ? `${label} (${t('common.optional')})` : label}
+      </Text>
       {children}
       <FieldError error={error} />
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
@@ -35,9 +52,23 @@ export function FieldFrame({ label, hint, error, optional, grow, children }: Fie
   );
 }
 
-export function InputBox({ error, focused, ...box }: { error?: string; focused?: boolean } & BoxProps): ReactElement {
+export function InputBox({
+  error,
+  focused,
+  ...box
+}: { error?: string; focused?: boolean } & BoxProps): ReactElement {
   const resting: Color = focused ? 'accent' : 'border';
-  return <Row gap="none" minHeight={CONTROL_HEIGHT} borderWidth={1} borderRadius="control" borderColor={error ? 'error' : resting} backgroundColor="input" {...box} />;
+  return (
+    <Row
+      gap="none"
+      minHeight={CONTROL_HEIGHT}
+      borderWidth={1}
+      borderRadius="control"
+      borderColor={error ? 'error' : resting}
+      backgroundColor="input"
+      {...box}
+    />
+  );
 }
 
 interface PickerFieldProps extends FieldProps {
@@ -50,18 +81,44 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** A field whose value is chosen in a dialog. */
-export function PickerField({ shown, placeholder, icon, onOpen, onClear, children, ...field }: PickerFieldProps): ReactElement {
+export function PickerField({
+  shown,
+  placeholder,
+  icon,
+  onOpen,
+  onClear,
+  children,
+  ...field
+}: PickerFieldProps): ReactElement {
   const t = useT();
   const text = shown ?? placeholder ?? t('common.choose');
   return (
     <FieldFrame {...field}>
       <InputBox error={field.error}>
-        <Tappable aria-label={`${field.label}: ${text}`} disabled={field.disabled} onPress={onOpen}
-          flex={1} flexDirection="row" alignItems="center" gap="xs" paddingHorizontal="m" paddingVertical="s">
-          <Text flex={1} numberOfLines={2} color={shown ? 'text' : 'muted'}>{text}</Text>
+        <Tappable
+          aria-label={`${field.label}: ${text}`}
+          disabled={field.disabled}
+          onPress={onOpen}
+          flex={1}
+          flexDirection="row"
+          alignItems="center"
+          gap="xs"
+          paddingHorizontal="m"
+          paddingVertical="s"
+        >
+          <Text flex={1} numberOfLines={2} color={shown ? 'text' : 'muted'}>
+            {text}
+          </Text>
           <Icon name={icon} size={20} color="muted" />
         </Tappable>
-        {onClear && <IconButton icon="close" color="muted" label={`${t('common.clear')}: ${field.label}`} onPress={onClear} />}
+        {onClear && (
+          <IconButton
+            icon="close"
+            color="muted"
+            label={`${t('common.clear')}: ${field.label}`}
+            onPress={onClear}
+          />
+        )}
       </InputBox>
       {children}
     </FieldFrame>

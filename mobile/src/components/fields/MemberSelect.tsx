@@ -18,17 +18,35 @@ interface MemberSelectProps extends FieldProps {
 }
 
 /** Searches the members whom the signed-in user may act for. */
-export function MemberSelect({ value, onChange, initialName, role, ...field }: MemberSelectProps): ReactElement {
+export function MemberSelect({
+  value,
+  onChange,
+  initialName,
+  role,
+  ...field
+}: MemberSelectProps): ReactElement {
   const t = useT();
   const [search, setSearch] = useState('');
   const [picked, setPicked] = useState<Member>();
   const sought = useDebounced(search.trim());
-  const query = usePagedRead(findMembers(sought, role), { persist: sought === '', keepPrevious: true });
+  const query = usePagedRead(findMembers(sought, role), {
+    persist: sought === '',
+    keepPrevious: true,
+  });
   const members = query.data ?? [];
 
   return (
-    <Select {...field} value={value} valueLabel={value ? (picked?.id === value ? picked.name : initialName) : undefined}
-      options={members.map(member => ({ value: member.id, label: member.name, detail: t(`common.roles.${member.role}`) }))}
+    <Select
+      {...field}
+      value={value}
+      valueLabel={
+        value ? (picked?.id === value ? picked.name : initialName) : undefined
+      }
+      options={members.map(member => ({
+        value: member.id,
+        label: member.name,
+        detail: t(`common.roles.${member.role}`),
+      }))}
       onChange={userId => {
         const member = members.find(({ id }) => id === userId);
         if (member) {
@@ -38,9 +56,11 @@ export function MemberSelect({ value, onChange, initialName, role, ...field }: M
       }}
       remote={{
         onSearch: setSearch,
-        onEndReached: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+        onEndReached: () =>
+          query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
         loading: query.isPending,
         failure: query.error ? errorText(query.error) : undefined,
-      }} />
+      }}
+    />
   );
 }

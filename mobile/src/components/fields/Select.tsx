@@ -1,5 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { OptionsDialog, type Option, type RemoteOptions } from '../modals/OptionsDialog';
+import {
+  OptionsDialog,
+  type Option,
+  type RemoteOptions,
+} from '../modals/OptionsDialog';
 import { PickerField, type FieldProps } from './FieldFrame';
 
 interface SelectProps<Value> extends FieldProps {
@@ -14,17 +18,40 @@ interface SelectProps<Value> extends FieldProps {
   remote?: RemoteOptions;
 }
 
-export function Select<Value extends string | number | null>({ options, value, onChange, valueLabel, remote, ...field }: SelectProps<Value>): ReactElement {
+export function Select<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  valueLabel,
+  remote,
+  ...field
+}: SelectProps<Value>): ReactElement {
   const [open, setOpen] = useState(false);
   const close = (): void => {
     setOpen(false);
     remote?.onSearch('');
   };
   return (
-    <PickerField {...field} icon="chevron-down" shown={options.find(option => option.value === value)?.label ?? valueLabel} onOpen={() => setOpen(true)}>
+    <PickerField
+      {...field}
+      icon="chevron-down"
+      shown={
+        options.find(option => option.value === value)?.label ?? valueLabel
+      }
+      onOpen={() => setOpen(true)}
+    >
       {open && (
-        <OptionsDialog title={field.label} options={options} value={value} remote={remote} onClose={close}
-          onPick={picked => { close(); onChange(picked); }} />
+        <OptionsDialog
+          title={field.label}
+          options={options}
+          value={value}
+          remote={remote}
+          onClose={close}
+          onPick={picked => {
+            close();
+            onChange(picked);
+          }}
+        />
       )}
     </PickerField>
   );

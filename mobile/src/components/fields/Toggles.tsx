@@ -28,14 +28,37 @@ function Words({ label, detail, error }: ToggleProps): ReactElement {
 }
 
 /** A card that is one large switch. */
-export function SwitchRow({ icon, tone, ...toggle }: ToggleProps & { icon?: IconName; tone?: Tone }): ReactElement {
+export function SwitchRow({
+  icon,
+  tone,
+  ...toggle
+}: ToggleProps & { icon?: IconName; tone?: Tone }): ReactElement {
   const { value, onChange, disabled } = toggle;
   return (
-    <Tappable role="switch" aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} {...outlined} {...line} padding="m">
+    <Tappable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      {...outlined}
+      {...line}
+      padding="m"
+    >
       {icon && <IconTile name={icon} tone={tone} />}
       <Words {...toggle} />
-      <Box width={48} padding="xs" borderRadius="round" alignItems={value ? 'flex-end' : 'flex-start'} backgroundColor={value ? 'accentFill' : 'borderStrong'}>
-        <Box width={20} height={20} borderRadius="round" backgroundColor="onFill" />
+      <Box
+        width={48}
+        padding="xs"
+        borderRadius="round"
+        alignItems={value ? 'flex-end' : 'flex-start'}
+        backgroundColor={value ? 'accentFill' : 'borderStrong'}
+      >
+        <Box
+          width={20}
+          height={20}
+          borderRadius="round"
+          backgroundColor="onFill"
+        />
       </Box>
     </Tappable>
   );
@@ -45,8 +68,18 @@ export function CheckRow(toggle: ToggleProps): ReactElement {
   const { value, onChange, disabled, error } = toggle;
   const empty = error ? 'error' : 'muted';
   return (
-    <Tappable role="checkbox" aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} {...line}>
-      <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} size={26} color={value ? 'accent' : empty} />
+    <Tappable
+      role="checkbox"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      {...line}
+    >
+      <Icon
+        name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={26}
+        color={value ? 'accent' : empty}
+      />
       <Words {...toggle} />
     </Tappable>
   );

@@ -16,15 +16,31 @@ interface FormScreenProps extends FrameProps {
 }
 
 /** Fields that scroll over a pinned Save button, with the reason for a failed save. */
-export function FormScreen({ form, submit, hideFailure, footer, ...screen }: FormScreenProps): ReactElement {
+export function FormScreen({
+  form,
+  submit,
+  hideFailure,
+  footer,
+  ...screen
+}: FormScreenProps): ReactElement {
   const t = useT();
   return (
-    <Screen {...screen} footer={
-      <>
-        {form.failure && !hideFailure ? <Banner tone="error" message={form.failure} /> : null}
-        {footer}
-        <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} {...submit} />
-      </>
-    } />
+    <Screen
+      {...screen}
+      footer={
+        <>
+          {form.failure && !hideFailure ? (
+            <Banner tone="error" message={form.failure} />
+          ) : null}
+          {footer}
+          <Button
+            label={t('common.save')}
+            busy={form.isSubmitting}
+            onPress={form.submit}
+            {...submit}
+          />
+        </>
+      }
+    />
   );
 }

@@ -1,7 +1,20 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, StyleSheet, type RefreshControlProps } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  StyleSheet,
+  type RefreshControlProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshReads } from '../../services/queryClient';
 import { HEADER_HEIGHT } from '../../styles/spacing';
@@ -30,17 +43,34 @@ export function usePullToRefresh(): ReactElement<RefreshControlProps> {
     setPulled(true);
     refreshReads().finally(() => setPulled(false));
   };
-  return <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={accent} colors={[accent]} />;
+  return (
+    <RefreshControl
+      refreshing={pulled}
+      onRefresh={refresh}
+      tintColor={accent}
+      colors={[accent]}
+    />
+  );
 }
 
 /** What every screen has, whether it scrolls, lists or draws for itself. */
-export function Frame({ title, action, top, footer, query, children }: FrameProps & { query?: Read<unknown>; children: ReactNode }): ReactElement {
+export function Frame({
+  title,
+  action,
+  top,
+  footer,
+  query,
+  children,
+}: FrameProps & { query?: Read<unknown>; children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const overTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
   useLayoutEffect(() => {
-    navigation.setOptions({ headerTitle: title, headerRight: action ? () => action : undefined });
+    navigation.setOptions({
+      headerTitle: title,
+      headerRight: action ? () => action : undefined,
+    });
   }, [navigation, title, action]);
 
   // Screens stay mounted under others, so coming back is the moment to look again.
@@ -49,15 +79,44 @@ export function Frame({ title, action, top, footer, query, children }: FrameProp
       query.refetch();
     }
   });
-  useEffect(() => navigation.addListener('focus', () => refreshIfStale()), [navigation]);
+  useEffect(
+    () => navigation.addListener('focus', () => refreshIfStale()),
+    [navigation],
+  );
 
   return (
-    <Box flex={1} backgroundColor="page" style={{ paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: overTabBar ? undefined : insets.bottom }}>
-      <KeyboardAvoidingView style={styles.fill} behavior="padding" keyboardVerticalOffset={insets.top + HEADER_HEIGHT}>
+    <Box
+      flex={1}
+      backgroundColor="page"
+      style={{
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: overTabBar ? undefined : insets.bottom,
+      }}
+    >
+      <KeyboardAvoidingView
+        style={styles.fill}
+        behavior="padding"
+        keyboardVerticalOffset={insets.top + HEADER_HEIGHT}
+      >
         <FreshnessNotice query={query} />
-        {top ? <Box paddingHorizontal="l" paddingVertical="s" gap="s">{top}</Box> : null}
+        {top ? (
+          <Box paddingHorizontal="l" paddingVertical="s" gap="s">
+            {top}
+          </Box>
+        ) : null}
         <Box flex={1}>{children}</Box>
-        {footer ? <Box paddingHorizontal="l" paddingVertical="m" gap="s" borderTopWidth={1} borderColor="border">{footer}</Box> : null}
+        {footer ? (
+          <Box
+            paddingHorizontal="l"
+            paddingVertical="m"
+            gap="s"
+            borderTopWidth={1}
+            borderColor="border"
+          >
+            {footer}
+          </Box>
+        ) : null}
       </KeyboardAvoidingView>
     </Box>
   );

@@ -10,24 +10,46 @@ import { Text } from '../ui/Text';
 import { usableData, type Read } from './Loaded';
 
 /** Says that the app is offline or a refresh failed, and how old the data is. */
-export function FreshnessNotice({ query }: { query?: Read<unknown> }): ReactElement | null {
+export function FreshnessNotice({
+  query,
+}: {
+  query?: Read<unknown>;
+}): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const now = useDeviceNow();
   const online = useOnline();
-  const shown = query && usableData(query) !== undefined && query.dataUpdatedAt > 0 ? query : null;
+  const shown =
+    query && usableData(query) !== undefined && query.dataUpdatedAt > 0
+      ? query
+      : null;
   if (online && !shown?.error) {
     return null;
   }
   return (
-    <Row role="status" aria-live="polite" gap="s" paddingHorizontal="l" backgroundColor="warningSoft">
+    <Row
+      role="status"
+      aria-live="polite"
+      gap="s"
+      paddingHorizontal="l"
+      backgroundColor="warningSoft"
+    >
       <Icon name="cloud-off-outline" size={16} color="warning" />
       <Text variant="caption" color="warning" flex={1} paddingVertical="s">
         {shown
-          ? t(online ? 'common.offline.stale' : 'common.offline.withAge', { age: format.age(shown.dataUpdatedAt, now) })
+          ? t(online ? 'common.offline.stale' : 'common.offline.withAge', {
+              age: format.age(shown.dataUpdatedAt, now),
+            })
           : t('common.offline.plain')}
       </Text>
-      {online && shown && <IconButton icon="refresh" color="warning" label={t('common.retry')} onPress={() => shown.refetch()} />}
+      {online && shown && (
+        <IconButton
+          icon="refresh"
+          color="warning"
+          label={t('common.retry')}
+          onPress={() => shown.refetch()}
+        />
+      )}
     </Row>
   );
 }

@@ -40,7 +40,15 @@ const FREE_SCROLL = { disabled: true };
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
 /** A virtualised list that loads its next page as the end nears. */
-export function ListScreen<Item>({ query, items, renderItem, keyOf = idOf, empty, header, ...frame }: ListScreenProps<Item>): ReactElement {
+export function ListScreen<Item>({
+  query,
+  items,
+  renderItem,
+  keyOf = idOf,
+  empty,
+  header,
+  ...frame
+}: ListScreenProps<Item>): ReactElement {
   const pullToRefresh = usePullToRefresh();
   const loaded = query && usableData<unknown>(query);
   const waiting = query !== undefined && loaded === undefined;
@@ -48,13 +56,37 @@ export function ListScreen<Item>({ query, items, renderItem, keyOf = idOf, empty
 
   return (
     <Frame {...frame} query={query}>
-      <FlashList data={rows} keyExtractor={keyOf} renderItem={({ item, index }) => renderItem(item, index)}
-        contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={FREE_SCROLL} refreshControl={query && pullToRefresh}
-        onEndReached={() => query?.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })} onEndReachedThreshold={1}
-        ListHeaderComponent={header ? <Box gap="l" paddingTop="l" paddingBottom="s">{header}</Box> : null}
-        ListEmptyComponent={waiting ? <Pending query={query} /> : <EmptyState {...empty} />}
-        ListFooterComponent={query?.isFetchingNextPage ? <Box padding="l"><Spinner /></Box> : null} />
+      <FlashList
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={FREE_SCROLL}
+        refreshControl={query && pullToRefresh}
+        onEndReached={() =>
+          query?.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })
+        }
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          header ? (
+            <Box gap="l" paddingTop="l" paddingBottom="s">
+              {header}
+            </Box>
+          ) : null
+        }
+        ListEmptyComponent={
+          waiting ? <Pending query={query} /> : <EmptyState {...empty} />
+        }
+        ListFooterComponent={
+          query?.isFetchingNextPage ? (
+            <Box padding="l">
+              <Spinner />
+            </Box>
+          ) : null
+        }
+      />
     </Frame>
   );
 }

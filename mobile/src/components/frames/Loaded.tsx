@@ -25,12 +25,27 @@ export function Pending({ query }: { query: Read<unknown> }): ReactElement {
   const t = useT();
   const { error } = query;
   if (!error) {
-    return <Box flexGrow={1} justifyContent="center" padding="xxl"><Spinner /></Box>;
+    return (
+      <Box flexGrow={1} justifyContent="center" padding="xxl">
+        <Spinner />
+      </Box>
+    );
   }
   return (
-    <EmptyState icon={problemOf(error)?.code === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
-      title={t('common.loadFailed')} message={errorText(error)}
-      action={{ label: t('common.retry'), busy: query.isFetching, onPress: () => query.refetch() }} />
+    <EmptyState
+      icon={
+        problemOf(error)?.code === 'offline'
+          ? 'cloud-off-outline'
+          : 'alert-circle-outline'
+      }
+      title={t('common.loadFailed')}
+      message={errorText(error)}
+      action={{
+        label: t('common.retry'),
+        busy: query.isFetching,
+        onPress: () => query.refetch(),
+      }}
+    />
   );
 }
 
@@ -40,7 +55,10 @@ interface LoadedProps<Data> {
 }
 
 /** Renders its children once there is data: round an edit form, or a part of a screen. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+export function Loaded<Data>({
+  query,
+  children,
+}: LoadedProps<Data>): ReactNode {
   const data = usableData(query);
   return data === undefined ? <Pending query={query} /> : children(data);
 }

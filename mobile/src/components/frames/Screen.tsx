@@ -19,11 +19,21 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.l, padding: spacing.l },
 });
 
-export function Screen<Data = undefined>({ query, scroll = true, footer, children, ...frame }: ScreenProps<Data>): ReactElement {
+export function Screen<Data = undefined>({
+  query,
+  scroll = true,
+  footer,
+  children,
+  ...frame
+}: ScreenProps<Data>): ReactElement {
   const pullToRefresh = usePullToRefresh();
   const data = query && usableData(query);
   if (query && data === undefined) {
-    return <Frame {...frame} query={query}><Pending query={query} /></Frame>;
+    return (
+      <Frame {...frame} query={query}>
+        <Pending query={query} />
+      </Frame>
+    );
   }
   const render = (content: Content<Data>): ReactNode =>
     typeof content === 'function' ? content(data as Data) : content;
@@ -31,10 +41,16 @@ export function Screen<Data = undefined>({ query, scroll = true, footer, childre
   return (
     <Frame {...frame} query={query} footer={render(footer)}>
       {scroll ? (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" refreshControl={query && pullToRefresh}>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={query && pullToRefresh}
+        >
           {render(children)}
         </ScrollView>
-      ) : render(children)}
+      ) : (
+        render(children)
+      )}
     </Frame>
   );
 }

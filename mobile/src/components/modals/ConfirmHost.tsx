@@ -19,8 +19,17 @@ export function ConfirmHost(): ReactElement | null {
     onPress: () => answer(true),
   };
   return (
-    <Dialog title={question.title} message={question.message}
-      icon={question.icon ?? (destructive ? 'alert-outline' : 'help')} tone={destructive ? 'error' : 'accent'} onClose={decline}
-      actions={cancelLabel === null ? [agree] : [{ label: cancelLabel, variant: 'quiet', onPress: decline }, agree]} />
+    <Dialog
+      title={question.title}
+      message={question.message}
+      icon={question.icon ?? (destructive ? 'alert-outline' : 'help')}
+      tone={destructive ? 'error' : 'accent'}
+      onClose={decline}
+      actions={
+        cancelLabel === null
+          ? [agree]
+          : [{ label: cancelLabel, variant: 'quiet', onPress: decline }, agree]
+      }
+    />
   );
 }

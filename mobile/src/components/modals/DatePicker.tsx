@@ -13,12 +13,21 @@ import { Dialog } from './Dialog';
 const atNoon = (date: string): Date => new Date(`${date}T12:00:00`);
 const toPlainDate = (date: Date): string => format(date, 'yyyy-MM-dd');
 
-function SystemDatePicker({ title, value, min, max, onPick, onClose }: DatePickerProps): ReactElement {
+function SystemDatePicker({
+  title,
+  value,
+  min,
+  max,
+  onPick,
+  onClose,
+}: DatePickerProps): ReactElement {
   const t = useT();
   const language = useLanguage();
   const { accent } = useColors();
   const theme = usePreferences(state => state.theme);
-  const [shown, setShown] = useState(() => (value ? atNoon(value) : new Date(serverNow())));
+  const [shown, setShown] = useState(() =>
+    value ? atNoon(value) : new Date(serverNow()),
+  );
   const range = {
     value: shown,
     minimumDate: min ? atNoon(min) : undefined,
@@ -26,14 +35,32 @@ function SystemDatePicker({ title, value, min, max, onPick, onClose }: DatePicke
   };
 
   if (Platform.OS === 'android') {
-    return <DateTimePicker {...range} firstDayOfWeek={1} onValueChange={(_, date) => onPick(toPlainDate(date))} onDismiss={onClose} />;
+    return (
+      <DateTimePicker
+        {...range}
+        firstDayOfWeek={1}
+        onValueChange={(_, date) => onPick(toPlainDate(date))}
+        onDismiss={onClose}
+      />
+    );
   }
   return (
-    <Dialog title={title} onClose={onClose} actions={[
-      { label: t('common.cancel'), variant: 'quiet', onPress: onClose },
-      { label: t('common.done'), onPress: () => onPick(toPlainDate(shown)) },
-    ]}>
-      <DateTimePicker {...range} display="inline" locale={language} themeVariant={theme} accentColor={accent} onValueChange={(_, date) => setShown(date)} />
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={[
+        { label: t('common.cancel'), variant: 'quiet', onPress: onClose },
+        { label: t('common.done'), onPress: () => onPick(toPlainDate(shown)) },
+      ]}
+    >
+      <DateTimePicker
+        {...range}
+        display="inline"
+        locale={language}
+        themeVariant={theme}
+        accentColor={accent}
+        onValueChange={(_, date) => setShown(date)}
+      />
     </Dialog>
   );
 }

@@ -3,7 +3,12 @@ import { MonthCalendar } from '../ui/MonthCalendar';
 import type { DatePickerProps } from './datePickerProps';
 import { Dialog } from './Dialog';
 
-export function DatePicker({ title, onPick, onClose, ...range }: DatePickerProps): ReactElement {
+export function DatePicker({
+  title,
+  onPick,
+  onClose,
+  ...range
+}: DatePickerProps): ReactElement {
   return (
     <Dialog title={title} onClose={onClose}>
       <MonthCalendar years onChange={onPick} {...range} />

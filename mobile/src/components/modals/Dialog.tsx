@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '../../styles/palette';
 import { spacing } from '../../styles/spacing';
@@ -28,32 +34,98 @@ const styles = StyleSheet.create({
 });
 
 /** Open while it is mounted: `{open && <Dialog … />}`. */
-export function Dialog({ title, onClose, message, icon, tone, actions, scroll = true, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  message,
+  icon,
+  tone,
+  actions,
+  scroll = true,
+  children,
+}: DialogProps): ReactElement {
   const t = useT();
   const { top, bottom } = useSafeAreaInsets();
   const textAlign = actions ? 'center' : 'left';
   const body = (
     <>
-      {message ? <Text variant="note" textAlign={textAlign}>{message}</Text> : null}
+      {message ? (
+        <Text variant="note" textAlign={textAlign}>
+          {message}
+        </Text>
+      ) : null}
       {children}
     </>
   );
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <Box flex={1} backgroundColor="scrim" style={{ paddingTop: top, paddingBottom: bottom }}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Box
+        flex={1}
+        backgroundColor="scrim"
+        style={{ paddingTop: top, paddingBottom: bottom }}
+      >
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Box flex={1} alignItems="center" justifyContent="center" padding="m">
-            <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-            <Box {...outlined} width="100%" maxWidth={400} maxHeight="100%" padding="l" gap="m">
-              {icon && <Box alignItems="center"><IconTile round name={icon} tone={tone} size={52} /></Box>}
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              style={StyleSheet.absoluteFill}
+              onPress={onClose}
+            />
+            <Box
+              {...outlined}
+              width="100%"
+              maxWidth={400}
+              maxHeight="100%"
+              padding="l"
+              gap="m"
+            >
+              {icon && (
+                <Box alignItems="center">
+                  <IconTile round name={icon} tone={tone} size={52} />
+                </Box>
+              )}
               <Row>
-                <Text role="heading" aria-level={2} variant="heading" textAlign={textAlign} flex={1}>{title}</Text>
-                {!actions && <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />}
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  textAlign={textAlign}
+                  flex={1}
+                >
+                  {title}
+                </Text>
+                {!actions && (
+                  <IconButton
+                    icon="close"
+                    color="muted"
+                    label={t('common.close')}
+                    onPress={onClose}
+                  />
+                )}
               </Row>
-              {scroll ? <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">{body}</ScrollView> : body}
+              {scroll ? (
+                <ScrollView
+                  contentContainerStyle={styles.body}
+                  keyboardShouldPersistTaps="handled"
+                >
+                  {body}
+                </ScrollView>
+              ) : (
+                body
+              )}
               {actions && (
                 <Row gap="s" marginTop="xs">
-                  {actions.map(action => <Button key={action.label} grow {...action} />)}
+                  {actions.map(action => (
+                    <Button key={action.label} grow {...action} />
+                  ))}
                 </Row>
               )}
             </Box>

@@ -37,38 +37,87 @@ const SEARCH_FROM_OPTIONS = 9;
 
 // Ł is the one Polish letter that does not decompose.
 const fold = (text: string): string =>
-  text.toLowerCase().normalize('NFD').replace(/[\u0300-\u036f]/g, '').replace(/ł/g, 'l');
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ł/g, 'l');
 
-export function OptionsDialog<Value>({ title, options, value, remote, onPick, onClose }: OptionsDialogProps<Value>): ReactElement {
+export function OptionsDialog<Value>({
+  title,
+  options,
+  value,
+  remote,
+  onPick,
+  onClose,
+}: OptionsDialogProps<Value>): ReactElement {
   const t = useT();
   const [search, setSearch] = useState('');
-  const searchable = remote !== undefined || options.length >= SEARCH_FROM_OPTIONS;
+  const searchable =
+    remote !== undefined || options.length >= SEARCH_FROM_OPTIONS;
   const sought = fold(search.trim());
-  const shown = remote || !sought ? options : options.filter(({ label, detail = '' }) => fold(`${label} ${detail}`).includes(sought));
+  const shown =
+    remote || !sought
+      ? options
+      : options.filter(({ label, detail = '' }) =>
+          fold(`${label} ${detail}`).includes(sought),
+        );
 
   return (
     <Dialog title={title} onClose={onClose} scroll={false}>
-      {searchable && <SearchBox value={search} onChange={text => { setSearch(text); remote?.onSearch(text); }} />}
+      {searchable && (
+        <SearchBox
+          value={search}
+          onChange={text => {
+            setSearch(text);
+            remote?.onSearch(text);
+          }}
+        />
+      )}
       <Box flexShrink={1} height={searchable ? 380 : undefined}>
-        <FlatList data={shown} keyExtractor={option => String(option.value)} keyboardShouldPersistTaps="handled" initialNumToRender={12} onEndReached={remote?.onEndReached}
+        <FlatList
+          data={shown}
+          keyExtractor={option => String(option.value)}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={12}
+          onEndReached={remote?.onEndReached}
           ListEmptyComponent={
             <Box padding="xl">
-              {remote?.loading ? <Spinner /> : <Text variant="note" textAlign="center">{remote?.failure ?? t('common.noMatches')}</Text>}
+              {remote?.loading ? (
+                <Spinner />
+              ) : (
+                <Text variant="note" textAlign="center">
+                  {remote?.failure ?? t('common.noMatches')}
+                </Text>
+              )}
             </Box>
           }
           renderItem={({ item }) => {
             const chosen = item.value === value;
             return (
-              <Tappable role="radio" aria-checked={chosen} disabled={item.disabled} onPress={() => onPick(item.value)}
-                flexDirection="row" alignItems="center" gap="s" padding="m" borderRadius="control" backgroundColor={chosen ? 'accentSoft' : 'transparent'}>
+              <Tappable
+                role="radio"
+                aria-checked={chosen}
+                disabled={item.disabled}
+                onPress={() => onPick(item.value)}
+                flexDirection="row"
+                alignItems="center"
+                gap="s"
+                padding="m"
+                borderRadius="control"
+                backgroundColor={chosen ? 'accentSoft' : 'transparent'}
+              >
                 <Box flex={1}>
                   <Text>{item.label}</Text>
-                  {item.detail ? <Text variant="note">{item.detail}</Text> : null}
+                  {item.detail ? (
+                    <Text variant="note">{item.detail}</Text>
+                  ) : null}
                 </Box>
                 {chosen && <Icon name="check" color="accent" />}
               </Tappable>
             );
-          }} />
+          }}
+        />
       </Box>
     </Dialog>
   );

@@ -20,22 +20,54 @@ interface BannerProps {
   children?: ReactNode;
 }
 
-export function Banner({ message, title, tone = 'neutral', icon, action, children }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  action,
+  children,
+}: BannerProps): ReactElement {
   return (
-    <Box role={tone === 'error' ? 'alert' : undefined} aria-live="polite" padding="m" paddingBottom={action ? 'none' : 'm'} borderRadius="control" backgroundColor={`${tone}Soft`}>
+    <Box
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      padding="m"
+      paddingBottom={action ? 'none' : 'm'}
+      borderRadius="control"
+      backgroundColor={`${tone}Soft`}
+    >
       <Row alignItems="flex-start" gap="s">
-        <Icon name={icon ?? icons[tone] ?? 'information-outline'} size={20} color={tone} />
+        <Icon
+          name={icon ?? icons[tone] ?? 'information-outline'}
+          size={20}
+          color={tone}
+        />
         <Box flex={1}>
-          {title ? <Text variant="smallLabel" color={tone}>{title}</Text> : null}
+          {title ? (
+            <Text variant="smallLabel" color={tone}>
+              {title}
+            </Text>
+          ) : null}
           <Text variant="small">{message}</Text>
           {action && (
             <Tappable onPress={() => action.onPress()} justifyContent="center">
-              <Text variant="smallLabel" color={tone} textDecorationLine="underline">{action.label}</Text>
+              <Text
+                variant="smallLabel"
+                color={tone}
+                textDecorationLine="underline"
+              >
+                {action.label}
+              </Text>
             </Tappable>
           )}
         </Box>
       </Row>
-      {children ? <Box marginVertical="s" gap="s">{children}</Box> : null}
+      {children ? (
+        <Box marginVertical="s" gap="s">
+          {children}
+        </Box>
+      ) : null}
     </Box>
   );
 }

@@ -30,15 +30,47 @@ export interface ButtonProps {
   spokenLabel?: string;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, busy, disabled, compact, grow, spokenLabel = label }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  busy,
+  disabled,
+  compact,
+  grow,
+  spokenLabel = label,
+}: ButtonProps): ReactElement {
   const { ground, ink } = variants[variant];
   return (
-    <Tappable aria-label={spokenLabel} aria-busy={busy} disabled={disabled}
-      onPress={() => busy || onPress()} flex={grow ? 1 : undefined} alignSelf={grow ? 'stretch' : undefined}
-      minHeight={compact ? TOUCH_SIZE : CONTROL_HEIGHT} flexDirection="row" alignItems="center" justifyContent="center" gap="s"
-      paddingHorizontal={compact || grow ? 'm' : 'l'} paddingVertical="s" borderRadius="control" backgroundColor={ground}>
-      {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={20} color={ink} />}
-      <Text variant={compact ? 'smallLabel' : 'strong'} color={ink} textAlign="center" flexShrink={1}>
+    <Tappable
+      aria-label={spokenLabel}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => busy || onPress()}
+      flex={grow ? 1 : undefined}
+      alignSelf={grow ? 'stretch' : undefined}
+      minHeight={compact ? TOUCH_SIZE : CONTROL_HEIGHT}
+      flexDirection="row"
+      alignItems="center"
+      justifyContent="center"
+      gap="s"
+      paddingHorizontal={compact || grow ? 'm' : 'l'}
+      paddingVertical="s"
+      borderRadius="control"
+      backgroundColor={ground}
+    >
+      {busy ? (
+        <Spinner color={ink} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={ink} />
+      )}
+      <Text
+        variant={compact ? 'smallLabel' : 'strong'}
+        color={ink}
+        textAlign="center"
+        flexShrink={1}
+      >
         {label}
       </Text>
     </Tappable>
@@ -56,10 +88,26 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, filled, count = 0, disabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  filled,
+  count = 0,
+  disabled,
+}: IconButtonProps): ReactElement {
   return (
-    <Tappable aria-label={label} disabled={disabled} onPress={() => onPress()} width={TOUCH_SIZE}
-      alignItems="center" justifyContent="center" borderRadius="control" backgroundColor={filled ? 'quiet' : 'transparent'}>
+    <Tappable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      width={TOUCH_SIZE}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="control"
+      backgroundColor={filled ? 'quiet' : 'transparent'}
+    >
       <Icon name={icon} size={24} color={color} />
       {count > 0 && (
         <Box position="absolute" top={2} right={0}>

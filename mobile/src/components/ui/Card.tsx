@@ -16,7 +16,15 @@ interface CardProps {
   children?: ReactNode;
 }
 
-export function Card({ title, detail, icon, tone, right, onPress, children }: CardProps): ReactElement {
+export function Card({
+  title,
+  detail,
+  icon,
+  tone,
+  right,
+  onPress,
+  children,
+}: CardProps): ReactElement {
   const frame = { ...outlined, padding: 'm', gap: 'm' } as const;
   const content = (
     <>
@@ -35,7 +43,9 @@ export function Card({ title, detail, icon, tone, right, onPress, children }: Ca
     </>
   );
   return onPress ? (
-    <Tappable {...frame} onPress={() => onPress()}>{content}</Tappable>
+    <Tappable {...frame} onPress={() => onPress()}>
+      {content}
+    </Tappable>
   ) : (
     <Box {...frame}>{content}</Box>
   );
@@ -54,9 +64,15 @@ export function Fact({ label, children }: FactProps): ReactElement | null {
   }
   return (
     <Row justifyContent="space-between" alignItems="flex-start" gap="l">
-      <Text variant="note" maxWidth="50%">{label}</Text>
-      {typeof children === 'object' ? children : (
-        <Text variant="smallLabel" textAlign="right" flex={1}>{children}</Text>
+      <Text variant="note" maxWidth="50%">
+        {label}
+      </Text>
+      {typeof children === 'object' ? (
+        children
+      ) : (
+        <Text variant="smallLabel" textAlign="right" flex={1}>
+          {children}
+        </Text>
       )}
     </Row>
   );

@@ -14,13 +14,32 @@ export interface EmptyStateProps {
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, tone = 'neutral', action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'neutral',
+  action,
+}: EmptyStateProps): ReactElement {
   return (
-    <Box flexGrow={1} alignItems="center" justifyContent="center" gap="l" paddingHorizontal="l" paddingVertical="xxl">
+    <Box
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="center"
+      gap="l"
+      paddingHorizontal="l"
+      paddingVertical="xxl"
+    >
       <IconTile round name={icon} tone={tone} size={64} />
       <Box gap="xs" maxWidth={320}>
-        <Text variant="strong" textAlign="center">{title}</Text>
-        {message ? <Text variant="note" textAlign="center">{message}</Text> : null}
+        <Text variant="strong" textAlign="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="note" textAlign="center">
+            {message}
+          </Text>
+        ) : null}
       </Box>
       {action && <Button variant="quiet" {...action} />}
     </Box>

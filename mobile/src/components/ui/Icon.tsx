@@ -16,8 +16,19 @@ interface IconProps {
 }
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: IconProps): ReactElement {
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={useColors()[color]}
+    />
+  );
 }
 
 interface IconTileProps {
@@ -27,10 +38,21 @@ interface IconTileProps {
   round?: boolean;
 }
 
-export function IconTile({ name, tone = 'accent', size = 40, round }: IconTileProps): ReactElement {
+export function IconTile({
+  name,
+  tone = 'accent',
+  size = 40,
+  round,
+}: IconTileProps): ReactElement {
   return (
-    <Box width={size} height={size} alignItems="center" justifyContent="center"
-      borderRadius={round ? 'round' : 'control'} backgroundColor={`${tone}Soft`}>
+    <Box
+      width={size}
+      height={size}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius={round ? 'round' : 'control'}
+      backgroundColor={`${tone}Soft`}
+    >
       <Icon name={name} size={Math.round(size * 0.55)} color={tone} />
     </Box>
   );

@@ -31,23 +31,61 @@ const frame = {
   paddingVertical: 'm',
 } as const;
 
-export function ListRow({ title, caption, detail, lit, icon, tone, right, action, onPress, children }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  caption,
+  detail,
+  lit,
+  icon,
+  tone,
+  right,
+  action,
+  onPress,
+  children,
+}: ListRowProps): ReactElement {
   const content = (
     <>
-      <Box width={4} alignSelf="stretch" borderRadius="round" backgroundColor={lit ? 'accent' : 'quiet'} />
+      <Box
+        width={4}
+        alignSelf="stretch"
+        borderRadius="round"
+        backgroundColor={lit ? 'accent' : 'quiet'}
+      />
       <Box flex={1}>
         {caption ? <Text variant="caption">{caption}</Text> : null}
-        <Text variant="label" numberOfLines={3}>{title}</Text>
-        {detail ? <Text variant="note" numberOfLines={3}>{detail}</Text> : null}
-        {children ? <Box flexDirection="row" flexWrap="wrap" gap="xs" marginTop="xs">{children}</Box> : null}
+        <Text variant="label" numberOfLines={3}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="note" numberOfLines={3}>
+            {detail}
+          </Text>
+        ) : null}
+        {children ? (
+          <Box flexDirection="row" flexWrap="wrap" gap="xs" marginTop="xs">
+            {children}
+          </Box>
+        ) : null}
       </Box>
       {right}
       {icon && <IconTile round name={icon} tone={tone} size={36} />}
     </>
   );
   return (
-    <Box flexDirection="row" alignItems="center" gap="s" borderBottomWidth={1} borderColor="border">
-      {onPress ? <Tappable {...frame} onPress={() => onPress()}>{content}</Tappable> : <Box {...frame}>{content}</Box>}
+    <Box
+      flexDirection="row"
+      alignItems="center"
+      gap="s"
+      borderBottomWidth={1}
+      borderColor="border"
+    >
+      {onPress ? (
+        <Tappable {...frame} onPress={() => onPress()}>
+          {content}
+        </Tappable>
+      ) : (
+        <Box {...frame}>{content}</Box>
+      )}
       {action}
     </Box>
   );

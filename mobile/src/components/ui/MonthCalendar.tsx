@@ -51,12 +51,37 @@ function Day({ date }: { date?: { dateString: string } }): ReactElement {
   const name = format.pattern(day, 'EEEE d MMMM yyyy');
   const resting = day === today ? 'accent' : 'text';
   return (
-    <Tappable role="radio" aria-checked={chosen} aria-label={dotted ? t('common.month.marked', { day: name }) : name}
-      disabled={day < (min ?? day) || day > (max ?? day)} onPress={() => onChange(day)}
-      alignSelf="stretch" alignItems="center" justifyContent="center" borderRadius="control"
-      borderWidth={1} borderColor={day === today && !chosen ? 'accent' : 'transparent'} backgroundColor={chosen ? 'accentFill' : 'transparent'}>
-      <Text variant="smallLabel" color={chosen ? 'onFill' : resting} maxFontSizeMultiplier={1.5}>{Number(day.slice(8))}</Text>
-      {dotted && <Box position="absolute" bottom={5} width={5} height={5} borderRadius="round" backgroundColor={chosen ? 'onFill' : 'accent'} />}
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={dotted ? t('common.month.marked', { day: name }) : name}
+      disabled={day < (min ?? day) || day > (max ?? day)}
+      onPress={() => onChange(day)}
+      alignSelf="stretch"
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="control"
+      borderWidth={1}
+      borderColor={day === today && !chosen ? 'accent' : 'transparent'}
+      backgroundColor={chosen ? 'accentFill' : 'transparent'}
+    >
+      <Text
+        variant="smallLabel"
+        color={chosen ? 'onFill' : resting}
+        maxFontSizeMultiplier={1.5}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      {dotted && (
+        <Box
+          position="absolute"
+          bottom={5}
+          width={5}
+          height={5}
+          borderRadius="round"
+          backgroundColor={chosen ? 'onFill' : 'accent'}
+        />
+      )}
     </Tappable>
   );
 }
@@ -76,7 +101,8 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   const step = (months: number): { disabled: boolean; onPress(): void } => {
     const next = firstOfMonth(month, months);
     return {
-      disabled: months < 0 ? next < firstOfMonth(min ?? next) : next > (max ?? next),
+      disabled:
+        months < 0 ? next < firstOfMonth(min ?? next) : next > (max ?? next),
       onPress() {
         setMonth(next);
         onMonthChange?.(next);
@@ -87,19 +113,54 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   return (
     <Box gap="s">
       <Row gap="none">
-        {years && <IconButton icon="chevron-double-left" label={t('common.month.previousYear')} {...step(-12)} />}
-        <IconButton filled icon="chevron-left" label={t('common.month.previous')} {...step(-1)} />
-        <Text variant="strong" textAlign="center" flex={1} aria-live="polite">{format.month(month)}</Text>
-        <IconButton filled icon="chevron-right" label={t('common.month.next')} {...step(1)} />
-        {years && <IconButton icon="chevron-double-right" label={t('common.month.nextYear')} {...step(12)} />}
+        {years && (
+          <IconButton
+            icon="chevron-double-left"
+            label={t('common.month.previousYear')}
+            {...step(-12)}
+          />
+        )}
+        <IconButton
+          filled
+          icon="chevron-left"
+          label={t('common.month.previous')}
+          {...step(-1)}
+        />
+        <Text variant="strong" textAlign="center" flex={1} aria-live="polite">
+          {format.month(month)}
+        </Text>
+        <IconButton
+          filled
+          icon="chevron-right"
+          label={t('common.month.next')}
+          {...step(1)}
+        />
+        {years && (
+          <IconButton
+            icon="chevron-double-right"
+            label={t('common.month.nextYear')}
+            {...step(12)}
+          />
+        )}
       </Row>
       <Row gap="none" aria-hidden>
         {WEEK.map(day => (
-          <Text key={day} variant="caption" textAlign="center" flex={1}>{format.pattern(day, 'EEEEEE')}</Text>
+          <Text key={day} variant="caption" textAlign="center" flex={1}>
+            {format.pattern(day, 'EEEEEE')}
+          </Text>
         ))}
       </Row>
       <DayContext value={{ ...props, today }}>
-        <Calendar key={month} initialDate={month} firstDay={1} hideExtraDays customHeader={NoHeader} dayComponent={Day} theme={bareTheme} style={bareFrame} />
+        <Calendar
+          key={month}
+          initialDate={month}
+          firstDay={1}
+          hideExtraDays
+          customHeader={NoHeader}
+          dayComponent={Day}
+          theme={bareTheme}
+          style={bareFrame}
+        />
       </DayContext>
     </Box>
   );

@@ -9,12 +9,31 @@ interface ProgressBarProps {
   tone?: Tone;
 }
 
-export function ProgressBar({ label, share, tone = 'accent' }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  label,
+  share,
+  tone = 'accent',
+}: ProgressBarProps): ReactElement {
   const percent = Math.round(Math.min(Math.max(share || 0, 0), 1) * 100);
   return (
-    <Box accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}
-      height={6} borderRadius="round" backgroundColor="quiet" overflow="hidden">
-      <Box height="100%" width={`${percent}%`} borderRadius="round" backgroundColor={tone} />
+    <Box
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      height={6}
+      borderRadius="round"
+      backgroundColor="quiet"
+      overflow="hidden"
+    >
+      <Box
+        height="100%"
+        width={`${percent}%`}
+        borderRadius="round"
+        backgroundColor={tone}
+      />
     </Box>
   );
 }

@@ -8,11 +8,23 @@ interface SectionProps {
   children?: ReactNode;
 }
 
-export function Section({ title, right, children }: SectionProps): ReactElement {
+export function Section({
+  title,
+  right,
+  children,
+}: SectionProps): ReactElement {
   return (
     <Box gap="s">
       <Row>
-        <Text role="heading" aria-level={2} variant="smallLabel" color="muted" flex={1}>{title}</Text>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="smallLabel"
+          color="muted"
+          flex={1}
+        >
+          {title}
+        </Text>
         {right}
       </Row>
       {children}

@@ -6,5 +6,10 @@ import { useT } from '../../translation/useT';
 
 export function Spinner({ color = 'accent' }: { color?: Color }): ReactElement {
   const t = useT();
-  return <ActivityIndicator aria-label={t('common.loading')} color={useColors()[color]} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={useColors()[color]}
+    />
+  );
 }

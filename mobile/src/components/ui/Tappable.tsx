@@ -1,6 +1,11 @@
 import { createBox, type BoxProps } from '@shopify/restyle';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TOUCH_SIZE } from '../../styles/spacing';
 import type { Theme } from '../../styles/theme';
 
@@ -19,7 +24,13 @@ export function Tappable(props: PressProps & BoxProps<Theme>): ReactElement {
   const [pressed, setPressed] = useState(false);
   const resting = props.disabled ? DIMMED : 1;
   return (
-    <PressableBox role="button" minHeight={TOUCH_SIZE} opacity={pressed ? PRESSED : resting}
-      onPressIn={() => setPressed(true)} onPressOut={() => setPressed(false)} {...props} />
+    <PressableBox
+      role="button"
+      minHeight={TOUCH_SIZE}
+      opacity={pressed ? PRESSED : resting}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      {...props}
+    />
   );
 }

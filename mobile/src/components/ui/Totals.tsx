@@ -13,9 +13,18 @@ export function Totals({ items }: { items: readonly Total[] }): ReactElement {
   return (
     <Box {...outlined} flexDirection="row" flexWrap="wrap" padding="s">
       {items.map(({ label, value, color }) => (
-        <Box key={label} accessible flexGrow={1} alignItems="center" padding="xs" gap="xs">
+        <Box
+          key={label}
+          accessible
+          flexGrow={1}
+          alignItems="center"
+          padding="xs"
+          gap="xs"
+        >
           <Text variant="caption">{label}</Text>
-          <Text variant="strong" color={color ?? 'text'}>{value}</Text>
+          <Text variant="strong" color={color ?? 'text'}>
+            {value}
+          </Text>
         </Box>
       ))}
     </Box>

@@ -3,7 +3,11 @@ import {
   type PasswordSignIn,
   type Session,
 } from '@flight-school/domain/auth';
-import { userSchema, type User, type UserChanges } from '@flight-school/domain/people';
+import {
+  userSchema,
+  type User,
+  type UserChanges,
+} from '@flight-school/domain/people';
 import { get, patch, post, type Call } from '../api';
 
 export const signIn = (body: PasswordSignIn): Call<Session> =>

@@ -3,8 +3,9 @@ import { userSchema, type User } from '@flight-school/domain/people';
 import { secureStore } from '../../platform/secureStore';
 import { storage } from '../../platform/storage';
 import { useSession } from '../../store/session';
-import { authHeaders, client, watchRefusals } from '../api';
+import { authHeaders, client, send, watchRefusals } from '../api';
 import { clearCache, refreshReads } from '../queryClient';
+import { readProfile } from './accountService';
 
 /** The member whose data this device has cached. */
 const MEMBER_KEY = 'session/member';
@@ -34,7 +35,10 @@ export async function rememberUser(user: User): Promise<void> {
 async function closeSession(): Promise<void> {
   const { user } = useSession.getState();
   useSession.setState({ status: 'signedOut', token: null });
-  closing = Promise.allSettled([secureStore.erase(), user && forgetMember(user.id)]);
+  closing = Promise.allSettled([
+    secureStore.erase(),
+    user && forgetMember(user.id),
+  ]);
   await closing;
 }
 
@@ -65,10 +69,18 @@ export async function restoreSession(onForget: Cleanup[]): Promise<void> {
       refreshReads(['/me']);
     }
   });
-  const [user, token] = await Promise.all([storedMember(), secureStore.read()]).catch(
-    () => [null, null],
-  );
-  useSession.setState(
-    user && token ? { status: 'signedIn', user, token } : { status: 'signedOut', token: null },
-  );
+  try {
+    const [stored, token] = await Promise.all([
+      storedMember(),
+      secureStore.read(),
+    ]);
+    useSession.setState({ token });
+    const user = token ? (stored ?? (await send(readProfile()))) : null;
+    if (user) {
+      await rememberUser(user);
+    }
+    useSession.setState({ status: user ? 'signedIn' : 'signedOut' });
+  } catch {
+    useSession.setState({ status: 'signedOut', token: null });
+  }
 }

@@ -1,6 +1,13 @@
-import { directorySchema, type Directory } from '@flight-school/domain/directory';
+import {
+  directorySchema,
+  type Directory,
+} from '@flight-school/domain/directory';
 import { pageOf, type Page } from '@flight-school/domain/fields';
-import { memberSchema, type Member, type Role } from '@flight-school/domain/people';
+import {
+  memberSchema,
+  type Member,
+  type Role,
+} from '@flight-school/domain/people';
 import { schoolSchema, type School } from '@flight-school/domain/school';
 import { get, type Call } from '../api';
 
@@ -8,7 +15,8 @@ const memberPageSchema = pageOf(memberSchema);
 
 export const readSchool = (): Call<School> => get('/school', schoolSchema);
 
-export const readDirectory = (): Call<Directory> => get('/directory', directorySchema);
+export const readDirectory = (): Call<Directory> =>
+  get('/directory', directorySchema);
 
 /** The members whom the caller may act for. */
 export const findMembers = (search: string, role?: Role): Call<Page<Member>> =>

@@ -16,7 +16,12 @@ export function SignInScreen(): ReactElement {
   return (
     <FormScreen form={form} submit={{ label: t('account.signIn') }}>
       <Field label={t('account.email')} kind="email" {...form.field('email')} />
-      <Field label={t('account.password')} kind="password" onSubmitEditing={form.submit} {...form.field('password')} />
+      <Field
+        label={t('account.password')}
+        kind="password"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
     </FormScreen>
   );
 }

@@ -7,20 +7,33 @@ import { BrandMark } from '../../navigation/Header';
 import type { ScreenProps } from '../../navigation/params';
 import { DemoSignIns } from './components/DemoSignIns';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen({
+  navigation,
+}: ScreenProps<'Welcome'>): ReactElement {
   const t = useT();
   const { name, demo } = useSchool();
   return (
     <Box flex={1} style={{ paddingTop: useSafeAreaInsets().top }}>
-      <Screen footer={
-        <>
-          <Button label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />
-          <Button variant="quiet" label={t('account.welcome.intro')} onPress={() => navigation.navigate('IntroFlight')} />
-        </>
-      }>
+      <Screen
+        footer={
+          <>
+            <Button
+              label={t('account.signIn')}
+              onPress={() => navigation.navigate('SignIn')}
+            />
+            <Button
+              variant="quiet"
+              label={t('account.welcome.intro')}
+              onPress={() => navigation.navigate('IntroFlight')}
+            />
+          </>
+        }
+      >
         <Box flexGrow={1} justifyContent="center" gap="m">
           <BrandMark size={56} />
-          <Text role="heading" variant="display">{name}</Text>
+          <Text role="heading" variant="display">
+            {name}
+          </Text>
           <Text color="muted">{t('account.welcome.tagline')}</Text>
         </Box>
         {demo && <DemoSignIns demo={demo} />}

@@ -18,14 +18,18 @@ export function SettingsScreen(): ReactElement {
   const theme = usePreferences(state => state.theme);
 
   async function leave(): Promise<void> {
-    const counts = await Promise.all(areas.map(area => area.countUnsent?.(user.id) ?? 0));
+    const counts = await Promise.all(
+      areas.map(area => area.countUnsent?.(user.id) ?? 0),
+    );
     const count = counts.reduce((sum, each) => sum + each, 0);
-    const agreed = count === 0 || (await askToConfirm({
-      title: t('account.unsent.title'),
-      message: t('account.unsent.message', { count }),
-      confirmLabel: t('account.signOut'),
-      destructive: true,
-    }));
+    const agreed =
+      count === 0 ||
+      (await askToConfirm({
+        title: t('account.unsent.title'),
+        message: t('account.unsent.message', { count }),
+        confirmLabel: t('account.signOut'),
+        destructive: true,
+      }));
     if (agreed) {
       await signOut();
     }
@@ -33,13 +37,37 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen>
-      <Card icon="account-outline" title={user.name} detail={user.email} right={<Badge label={t(`common.roles.${user.role}`)} />} />
-      <Segmented label={t('account.language')} value={language} onChange={chosen => usePreferences.setState({ language: chosen })}
-        options={localeSchema.options.map(value => ({ value, label: t(`account.languages.${value}`) }))} />
-      <Segmented label={t('account.theme')} value={theme} onChange={chosen => usePreferences.setState({ theme: chosen })}
-        options={THEMES.map(value => ({ value, label: t(`account.themes.${value}`) }))} />
+      <Card
+        icon="account-outline"
+        title={user.name}
+        detail={user.email}
+        right={<Badge label={t(`common.roles.${user.role}`)} />}
+      />
+      <Segmented
+        label={t('account.language')}
+        value={language}
+        onChange={chosen => usePreferences.setState({ language: chosen })}
+        options={localeSchema.options.map(value => ({
+          value,
+          label: t(`account.languages.${value}`),
+        }))}
+      />
+      <Segmented
+        label={t('account.theme')}
+        value={theme}
+        onChange={chosen => usePreferences.setState({ theme: chosen })}
+        options={THEMES.map(value => ({
+          value,
+          label: t(`account.themes.${value}`),
+        }))}
+      />
       <AreaSlot name="settingsSection" />
-      <Button variant="quiet" icon="logout" label={t('account.signOut')} onPress={leave} />
+      <Button
+        variant="quiet"
+        icon="logout"
+        label={t('account.signOut')}
+        onPress={leave}
+      />
     </Screen>
   );
 }

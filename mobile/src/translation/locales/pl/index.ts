@@ -16,4 +16,22 @@ import theory from './theory.json';
 import training from './training.json';
 import wallet from './wallet.json';
 
-export const pl = { common,booking,wallet,log,training,availability,crm,intro,dashboard,documents,notifications,theory,challenges,news,deletion,account,admin };
+export const pl = {
+  common,
+  booking,
+  wallet,
+  log,
+  training,
+  availability,
+  crm,
+  intro,
+  dashboard,
+  documents,
+  notifications,
+  theory,
+  challenges,
+  news,
+  deletion,
+  account,
+  admin,
+};

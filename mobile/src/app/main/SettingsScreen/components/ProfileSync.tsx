@@ -3,7 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { useRead } from '../../../../hooks/useRead';
 import { useUser } from '../../../../hooks/useUser';
 import { useWrite } from '../../../../hooks/useWrite';
-import { changeProfile, readProfile } from '../../../../services/account/accountService';
+import {
+  changeProfile,
+  readProfile,
+} from '../../../../services/account/accountService';
 import { rememberUser } from '../../../../services/account/session';
 import { refreshReads } from '../../../../services/queryClient';
 import { useOnline } from '../../../../store/connection';
@@ -14,7 +17,10 @@ export function ProfileSync(): null {
   const user = useUser();
   const language = useLanguage();
   const online = useOnline();
-  const { data: profile } = useRead(readProfile(), { persist: false, refetchInterval: MINUTE_MS });
+  const { data: profile } = useRead(readProfile(), {
+    persist: false,
+    refetchInterval: MINUTE_MS,
+  });
   const save = useWrite(changeProfile, { refreshes: ['/me'] });
 
   const adoptProfile = useEffectEvent(() => {
