@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_BOOKING_MS } from './bookingTimes';
-import { freeText, idSchema, requiredText } from './fields';
+import { dateSchema, freeText, idSchema, requiredText } from './fields';
 import type { Actor } from './people';
 import type { Problem } from './problem';
 import { DAY_MS, MINUTE_MS } from './time';
@@ -27,11 +27,31 @@ export const flightReportSchema = z.object({
   exerciseId: idSchema.nullish(),
   assessment: assessmentSchema.nullish(),
   remarks: freeText(2000).nullish(),
+  /** Also ticks the exercise off. */
+  completesExercise: z.boolean().optional(),
 });
 export type FlightReport = z.infer<typeof flightReportSchema>;
 
+export const unbookedFlightSchema = flightReportSchema.extend({
+  userId: idSchema,
+  aircraftId: idSchema,
+  date: dateSchema,
+});
+export type UnbookedFlight = z.infer<typeof unbookedFlightSchema>;
+
+/** A flight made elsewhere: it costs nothing and counts towards no exercise. */
+export const privateFlightSchema = flightReportSchema
+  .omit({ exerciseId: true, assessment: true, completesExercise: true })
+  .extend({ date: dateSchema, aircraftText: requiredText(60) });
+export type PrivateFlight = z.infer<typeof privateFlightSchema>;
+
+export const gradingSchema = z.object({
+  assessment: assessmentSchema.nullable(),
+});
+
 export const voidingSchema = z.object({ reason: requiredText(300) });
 export const amendmentSchema = flightReportSchema
+  .omit({ completesExercise: true })
   .partial()
   .extend(voidingSchema.shape);
 export type Amendment = z.infer<typeof amendmentSchema>;
@@ -43,6 +63,13 @@ export const logTotalsSchema = z.object({
   landings: z.number(),
 });
 export type LogTotals = z.infer<typeof logTotalsSchema>;
+
+export const logSummarySchema = logTotalsSchema.extend({
+  flights: z.number(),
+  /** Time in school aircraft in each of the last 12 months (`YYYY-MM`), oldest first. */
+  months: z.array(z.object({ month: z.string(), flownMin: z.number() })),
+});
+export type LogSummary = z.infer<typeof logSummarySchema>;
 
 export const logEntrySchema = logTotalsSchema.extend({
   id: z.string(),
@@ -64,6 +91,8 @@ export type LogEntry = z.infer<typeof logEntrySchema>;
 
 export const logEntryDetailSchema = logEntrySchema.extend({
   userName: z.string(),
+  /** Whether the member is a student of the instructor who asks. */
+  ownStudent: z.boolean(),
   filedByName: z.string(),
   assessorName: z.string().nullable(),
   /** Each correction, newest first, with the figures that it replaced. */
@@ -100,6 +129,26 @@ export function findFlownTimeProblem(time: FlownTime): Problem | null {
   }
   return null;
 }
+
+/** Elsewhere, a flight with passengers may be PIC time alone. */
+export const entryMinutes = (time: FlownTime): number =>
+  Math.max(flownMinutes(time), time.picMin);
+
+export const findPrivateTimeProblem = (time: FlownTime): Problem | null =>
+  entryMinutes(time) === 0
+    ? { code: 'no_logged_time', message: 'Give dual, solo or PIC time' }
+    : null;
+
+export const findFlightDateProblem = (
+  date: string,
+  today: string,
+): Problem | null =>
+  date > today
+    ? { code: 'flown_in_future', message: 'The flight date is in the future' }
+    : null;
+
+export const keepsPrivateEntries = ({ role }: Actor): boolean =>
+  role === 'pilot' || role === 'instructor';
 
 export const mayCorrectEntry = (
   actor: Actor,

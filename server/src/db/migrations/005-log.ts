@@ -21,6 +21,8 @@ export default fromSql(`
     "voidedAt" bigint
   );
   create index log_by_user on "logEntries" ("userId", date, id);
+  create index log_by_exercise on "logEntries" ("userId", "exerciseId", date, id)
+    where "exerciseId" is not null;
   create table "logRevisions" (
     id text primary key,
     "entryId" text not null references "logEntries" (id),

@@ -3,6 +3,7 @@ import {
   mayCorrectEntry,
   mayLowerDebit,
   type Amendment,
+  type Assessment,
   type LogEntry,
 } from '@flight-school/domain/flightLog';
 import type { Actor } from '@flight-school/domain/people';
@@ -10,6 +11,7 @@ import { newId } from '../../db/ids';
 import { forbidden, refuseIf, wrongStatus } from '../../refusal';
 import type { Unit } from '../../services';
 import { requireExercise } from '../training/exercises';
+import { requireRightToTeach } from '../training/ownStudents';
 import { refreshProgress } from '../training/progress';
 import { rechargeFlight } from '../wallet/flightCharges';
 import { getEntryRow, toLogEntry } from './entries';
@@ -41,6 +43,9 @@ async function correctEntry(
       'Only staff can lower a debit on your own wallet',
       'own_debit',
     );
+  }
+  if (after.assessment !== before.assessment) {
+    await requireRightToTeach(unit, actor, before.userId);
   }
   refuseIf(findFlownTimeProblem(after));
   await requireExercise(unit, after.exerciseId);
@@ -103,4 +108,25 @@ export function voidEntry(
     ...entry,
     voidedAt: unit.now,
   }));
+}
+
+/** Unlike an amendment, this has no time limit and moves no minutes. */
+export async function assessEntry(
+  unit: Unit,
+  actor: Actor,
+  id: string,
+  assessment: Assessment | null,
+): Promise<LogEntry> {
+  const entry = await getEntryRow(unit, actor, id);
+  await requireRightToTeach(unit, actor, entry.userId);
+  if (entry.voidedAt !== null) {
+    throw wrongStatus('A void entry cannot be assessed');
+  }
+  const grade = assessedBy(actor, entry.userId, assessment);
+  await unit.db
+    .updateTable('logEntries')
+    .set(grade)
+    .where('id', '=', id)
+    .execute();
+  return toLogEntry({ ...entry, ...grade });
 }

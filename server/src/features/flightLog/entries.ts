@@ -1,18 +1,14 @@
 import type { Page, PageQuery } from '@flight-school/domain/fields';
-import type {
-  LogEntry,
-  LogEntryDetail,
-  LogTotals,
-} from '@flight-school/domain/flightLog';
+import type { LogEntry, LogEntryDetail } from '@flight-school/domain/flightLog';
 import type { Actor } from '@flight-school/domain/people';
 import { toIso } from '@flight-school/domain/time';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { readPage } from '../../db/page';
 import type { Tables } from '../../db/tables';
 import { found, notFound } from '../../refusal';
 import type { View } from '../../services';
 import { getUser } from '../people/users';
-import { requireRightToActFor } from '../training/ownStudents';
+import { isOwnStudent, requireRightToActFor } from '../training/ownStudents';
 import type { LogEntryRow } from './tables';
 
 export const toLogEntry = (row: LogEntryRow): LogEntry => ({
@@ -41,7 +37,7 @@ export async function getEntryRow(
   return row;
 }
 
-function entriesSeenBy(
+export function entriesSeenBy(
   { db }: View,
   actor: Actor,
   userId: string,
@@ -69,28 +65,15 @@ export function listEntries(
   );
 }
 
-export function totalEntries(
-  view: View,
-  actor: Actor,
-  userId: string,
-): Promise<LogTotals> {
-  const figures = ['dualMin', 'soloMin', 'picMin', 'landings'] as const;
-  return entriesSeenBy(view, actor, userId)
-    .select(
-      figures.map(figure =>
-        sql<number>`coalesce(sum(${sql.ref(figure)}), 0)`.as(figure),
-      ),
-    )
-    .executeTakeFirstOrThrow();
-}
-
 export async function readEntryDetail(
   view: View,
   actor: Actor,
   id: string,
 ): Promise<LogEntryDetail> {
   const row = await getEntryRow(view, actor, id);
-  await requireRightToActFor(view, actor, row.userId);
+  if (row.filedById !== actor.id) {
+    await requireRightToActFor(view, actor, row.userId);
+  }
   const revisions = await view.db
     .selectFrom('logRevisions')
     .innerJoin('users', 'users.id', 'logRevisions.byId')
@@ -104,6 +87,7 @@ export async function readEntryDetail(
   return {
     ...toLogEntry(row),
     userName: await nameOf(row.userId),
+    ownStudent: await isOwnStudent(view, actor, row.userId),
     filedByName: await nameOf(row.filedById),
     assessorName: row.assessorId && (await nameOf(row.assessorId)),
     revisions: revisions.map(revision => ({

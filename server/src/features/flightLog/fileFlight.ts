@@ -1,15 +1,24 @@
 import {
+  findFlightDateProblem,
   findFlownTimeProblem,
   flownMinutes,
   type FlightReport,
+  type LogEntry,
+  type UnbookedFlight,
 } from '@flight-school/domain/flightLog';
 import type { Actor } from '@flight-school/domain/people';
+import { dateIn } from '@flight-school/domain/time';
+import { findTickProblem } from '@flight-school/domain/training';
 import { newId } from '../../db/ids';
-import { brokenRule, refuseIf } from '../../refusal';
+import { brokenRule, refuseIf, type Refusal } from '../../refusal';
 import type { Unit } from '../../services';
+import { getAircraft } from '../fleet/aircraft';
+import { getUser } from '../people/users';
 import { requireExercise } from '../training/exercises';
-import { refreshProgress } from '../training/progress';
+import { requireRightToTeach } from '../training/ownStudents';
+import { markCompleted, refreshProgress } from '../training/progress';
 import { chargeFlight, type FlightCharge } from '../wallet/flightCharges';
+import { toLogEntry } from './entries';
 import type { LogEntryRow } from './tables';
 
 export interface Flight {
@@ -28,17 +37,31 @@ export const chargeFor = (entry: LogEntryRow, actor: Actor): FlightCharge => ({
   minutes: entry.voidedAt === null ? flownMinutes(entry) : 0,
 });
 
+const ownAssessment = (): Refusal =>
+  brokenRule('own_assessment', 'Nobody assesses their own flight');
+
 export function assessedBy(
   actor: Actor,
   userId: string,
   assessment: FlightReport['assessment'],
 ): Pick<LogEntryRow, 'assessment' | 'assessorId'> {
   if (assessment && actor.id === userId) {
-    throw brokenRule('own_assessment', 'Nobody assesses their own flight');
+    throw ownAssessment();
   }
   return assessment
     ? { assessment, assessorId: actor.id }
     : { assessment: null, assessorId: null };
+}
+
+async function tickOffWith(unit: Unit, entry: LogEntryRow): Promise<void> {
+  if (entry.filedById === entry.userId) {
+    throw ownAssessment();
+  }
+  if (entry.exerciseId === null) {
+    throw brokenRule('no_exercise', 'Name the exercise to tick off');
+  }
+  refuseIf(findTickProblem(entry.assessment));
+  await markCompleted(unit, entry.userId, entry.exerciseId);
 }
 
 /** Logs a flight in a school aircraft and debits it. The caller checks rights. */
@@ -71,5 +94,21 @@ export async function fileFlight(
   await unit.db.insertInto('logEntries').values(entry).execute();
   await chargeFlight(unit, chargeFor(entry, actor));
   await refreshProgress(unit, entry.userId, entry.exerciseId);
+  if (report.completesExercise) {
+    await tickOffWith(unit, entry);
+  }
   return entry;
+}
+
+export async function fileUnbookedFlight(
+  unit: Unit,
+  actor: Actor,
+  { userId, aircraftId, date, ...report }: UnbookedFlight,
+): Promise<LogEntry> {
+  await requireRightToTeach(unit, actor, userId);
+  await getUser(unit, userId);
+  await getAircraft(unit, aircraftId);
+  refuseIf(findFlightDateProblem(date, dateIn(unit.now, unit.school.timeZone)));
+  const flight = { userId, aircraftId, date, bookingId: null };
+  return toLogEntry(await fileFlight(unit, actor, flight, report));
 }

@@ -6,15 +6,21 @@ import {
 } from '@flight-school/domain/fields';
 import {
   amendmentSchema,
+  gradingSchema,
   logEntryDetailSchema,
   logEntrySchema,
-  logTotalsSchema,
+  logSummarySchema,
+  unbookedFlightSchema,
   voidingSchema,
 } from '@flight-school/domain/flightLog';
 import type { Feature } from '../../http/api';
 import { resolveMember } from '../people/resolveMember';
-import { amendEntry, voidEntry } from './corrections';
-import { listEntries, readEntryDetail, totalEntries } from './entries';
+import { amendEntry, assessEntry, voidEntry } from './corrections';
+import { listEntries, readEntryDetail } from './entries';
+import { exportLog } from './exportLog';
+import { fileUnbookedFlight } from './fileFlight';
+import { privateEntryRoutes } from './privateEntryRoutes';
+import { summariseLog } from './summary';
 
 export const flightLogRoutes: Feature = (api, services) => {
   api.get(
@@ -38,17 +44,53 @@ export const flightLogRoutes: Feature = (api, services) => {
     '/log/totals',
     {
       schema: {
-        summary: 'The totals of a log',
+        summary: 'The totals of a log, and its time by month',
         'x-access': 'member',
         querystring: memberQuerySchema,
-        response: { 200: logTotalsSchema },
+        response: { 200: logSummarySchema },
       },
     },
     async ({ user, query }) => {
       const view = await services.view();
       const member = await resolveMember(view, user, query.userId);
-      return totalEntries(view, user, member.id);
+      return summariseLog(view, user, member.id);
     },
+  );
+
+  api.get(
+    '/log/export',
+    {
+      schema: {
+        summary: 'A whole log as CSV, oldest flight first',
+        'x-access': 'member',
+        querystring: memberQuerySchema,
+      },
+    },
+    async ({ user, query }, reply) => {
+      const view = await services.view();
+      const member = await resolveMember(view, user, query.userId);
+      const csv = await exportLog(view, user, member.id);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="flight-log.csv"')
+        .send(csv);
+    },
+  );
+
+  api.post(
+    '/log',
+    {
+      schema: {
+        summary: 'File and debit a flight that had no booking',
+        'x-access': ['instructor', 'staff'],
+        body: unbookedFlightSchema,
+        response: { 201: logEntrySchema },
+      },
+    },
+    request =>
+      request.write(unit =>
+        fileUnbookedFlight(unit, request.user, request.body),
+      ),
   );
 
   api.get(
@@ -98,4 +140,25 @@ export const flightLogRoutes: Feature = (api, services) => {
         voidEntry(unit, request.user, request.params.id, request.body.reason),
       ),
   );
+
+  api.put(
+    '/log/:id/assessment',
+    {
+      schema: {
+        summary: "Set or clear the assessment of an own student's flight",
+        'x-access': ['instructor'],
+        params: idParamsSchema,
+        body: gradingSchema,
+        response: { 200: logEntrySchema },
+      },
+    },
+    request => {
+      const { user, params, body } = request;
+      return request.write(unit =>
+        assessEntry(unit, user, params.id, body.assessment),
+      );
+    },
+  );
+
+  return privateEntryRoutes(api, services);
 };

@@ -33,18 +33,25 @@ export async function isOwnStudent(
   );
 }
 
-/** Passes for the member themselves, their instructors and staff. */
+/** Passes for the member's instructors and staff. */
+export async function requireRightToTeach(
+  view: View,
+  actor: Actor,
+  userId: string,
+): Promise<void> {
+  if (actor.role !== 'staff' && !(await isOwnStudent(view, actor, userId))) {
+    throw forbidden('This member is not one of your students');
+  }
+}
+
+/** Passes for the member themselves too. */
 export async function requireRightToActFor(
   view: View,
   actor: Actor,
   userId: string,
 ): Promise<void> {
-  const allowed =
-    actor.id === userId ||
-    actor.role === 'staff' ||
-    (await isOwnStudent(view, actor, userId));
-  if (!allowed) {
-    throw forbidden('This member is not one of your students');
+  if (actor.id !== userId) {
+    await requireRightToTeach(view, actor, userId);
   }
 }
 

@@ -33,6 +33,38 @@ export async function refreshProgress(
   }
 }
 
+/** A repeated tick keeps the date of the first. */
+export async function markCompleted(
+  { db, now }: Unit,
+  userId: string,
+  exerciseId: string,
+): Promise<void> {
+  const tick = { status: 'completed', completedAt: now } as const;
+  await db
+    .insertInto('exerciseProgress')
+    .values({ userId, exerciseId, ...tick })
+    .onConflict(conflict =>
+      conflict
+        .columns(['userId', 'exerciseId'])
+        .doUpdateSet(tick)
+        .where('exerciseProgress.status', '!=', 'completed'),
+    )
+    .execute();
+}
+
+export async function reopenExercise(
+  unit: Unit,
+  userId: string,
+  exerciseId: string,
+): Promise<void> {
+  await unit.db
+    .deleteFrom('exerciseProgress')
+    .where('userId', '=', userId)
+    .where('exerciseId', '=', exerciseId)
+    .execute();
+  await refreshProgress(unit, userId, exerciseId);
+}
+
 export async function findNextExerciseId(
   { db }: View,
   userId: string,
