@@ -1,4 +1,4 @@
 import { createHash } from 'node:crypto';
 
-export const digest = (text: string): string =>
-  createHash('sha256').update(text).digest('base64url');
+export const digest = (content: string | Buffer): string =>
+  createHash('sha256').update(content).digest('base64url');

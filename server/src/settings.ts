@@ -19,7 +19,7 @@ const settingsSchema = z.object({
     .default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
-  METAR_URL: z.string().includes('{station}').optional(),
+  METAR_URL: webAddress.includes('{station}').optional(),
   ODOO_URL: webAddress.optional(),
   ODOO_API_KEY: z.string().optional(),
   ODOO_DATABASE: z.string().optional(),

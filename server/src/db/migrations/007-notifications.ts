@@ -11,4 +11,14 @@ export default fromSql(`
     at bigint not null
   );
   create index notifications_by_user on notifications ("userId", at, id);
+  create index notifications_unread on notifications ("userId", kind)
+    where read = 0;
+  create index notifications_by_post on notifications ("refId", "userId")
+    where kind = 'news';
+  create table "notificationPreferences" (
+    "userId" text primary key references users (id),
+    "flightReminders" integer not null,
+    "documentReminders" integer not null,
+    "bookingEmails" integer not null
+  );
 `);

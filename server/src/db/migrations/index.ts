@@ -7,7 +7,6 @@ import wallet from './006-wallet';
 import notifications from './007-notifications';
 import crm from './008-crm';
 import intro from './009-intro';
-import weather from './010-weather';
 import documents from './011-documents';
 import availability from './012-availability';
 import theory from './013-theory';
@@ -27,7 +26,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-notifications': notifications,
   '008-crm': crm,
   '009-intro': intro,
-  '010-weather': weather,
   '011-documents': documents,
   '012-availability': availability,
   '013-theory': theory,

@@ -1,5 +1,0 @@
-import { fromSql } from './migration';
-
-export default fromSql(`
-
-`);

@@ -1,0 +1,25 @@
+import type { DocumentType, FileType } from '@flight-school/domain/documents';
+
+export interface DocumentRow {
+  id: string;
+  userId: string;
+  type: DocumentType;
+  number: string;
+  issuedOn: string;
+  expiresOn: string | null;
+  updatedAt: number;
+}
+
+export interface DocumentFileRow {
+  documentId: string;
+  mediaType: FileType;
+  size: number;
+  content: Buffer;
+}
+
+declare module '../../db/tables' {
+  interface Tables {
+    documents: DocumentRow;
+    documentFiles: DocumentFileRow;
+  }
+}
