@@ -1,5 +1,5 @@
 import type { Area } from './area';
 
-export type TrainingParams = Record<never, never>;
+export type TrainingParams = { MemberTraining: { userId: string } };
 
 export const trainingArea: Area<TrainingParams> = {};

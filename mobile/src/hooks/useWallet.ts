@@ -1,0 +1,11 @@
+import type { Wallet } from '@flight-school/domain/wallet';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { readWallet } from '../services/wallet/walletService';
+import { useRead } from './useRead';
+import { useUser } from './useUser';
+
+/** The signed-in member's wallet, or that of a member whom they may act for. */
+export function useWallet(userId?: string | null): UseQueryResult<Wallet> {
+  const user = useUser();
+  return useRead(readWallet(userId ?? user.id));
+}
