@@ -1,7 +1,37 @@
+import { importFile, type ImportKind } from '../features/imports/importFile';
+import { members } from '../features/imports/members';
+import { syllabus } from '../features/imports/syllabus';
+import { OperatorError } from '../operatorError';
+import { workOnFile } from './fileWork';
+import { withSchool } from './withServices';
+
+const KINDS = new Map<string, ImportKind<unknown>>([
+  ['syllabus', syllabus],
+  ['members', members],
+]);
+
 export async function runImport(
-  _kind: string,
-  _file: string,
-  _options: { dryRun?: boolean },
+  name: string,
+  file: string,
+  { dryRun = false }: { dryRun?: boolean },
 ): Promise<void> {
-  throw new Error('Not written yet');
+  const kind = KINDS.get(name);
+  if (!kind) {
+    throw new OperatorError(
+      `Cannot import "${name}". Choose one of: ${[...KINDS.keys()].join(', ')}.`,
+    );
+  }
+  await workOnFile(file, async onProgress => {
+    const { added, updated, unchanged, notes } = await withSchool(services =>
+      importFile(services, kind, file, { dryRun, onProgress }),
+    );
+    const counts = `${added} added, ${updated} updated, ${unchanged} unchanged`;
+    console.log(
+      [
+        `${dryRun ? 'Would import' : 'Imported'} ${name}: ${counts}.`,
+        ...notes,
+        ...(dryRun ? ['This was a dry run. Nothing was changed.'] : []),
+      ].join('\n'),
+    );
+  });
 }

@@ -1,3 +1,20 @@
-export async function runRestore(_file: string): Promise<void> {
-  throw new Error('Not written yet');
+import { openDatabase } from '../db/database';
+import { checkBackup, restore } from '../features/backup/restore';
+import { readSettings } from '../settings';
+import { workOnFile } from './fileWork';
+
+export function runRestore(file: string): Promise<void> {
+  return workOnFile(file, async showProgress => {
+    const settings = readSettings(process.env);
+    const backup = await checkBackup(file);
+    const database = await openDatabase(settings);
+    try {
+      await restore(database, backup, done =>
+        showProgress(done, backup.rowCount),
+      );
+    } finally {
+      await database.close();
+    }
+    console.log(`Restored ${backup.rowCount} rows from ${file}.`);
+  });
 }

@@ -1,0 +1,40 @@
+import {
+  newExerciseSchema,
+  type NewExercise,
+} from '@flight-school/domain/syllabus';
+import { z } from 'zod';
+import { listExercises, saveExercises } from '../training/exercises';
+import { effectOn } from './effect';
+import type { ImportKind } from './importFile';
+import { minutesCell, yesNoCell } from './values';
+
+const schema = z.object({
+  ...newExerciseSchema.pick({ phase: true, code: true, title: true }).shape,
+  minutes: minutesCell.pipe(newExerciseSchema.shape.requiredMinutes),
+  milestone: yesNoCell.default(false),
+});
+
+export const syllabus: ImportKind<z.infer<typeof schema>> = {
+  schema,
+  durations: ['minutes'],
+  identify: row => row.code,
+  identityName: 'code',
+  async save(unit, rows, report) {
+    const stored = new Map(
+      (await listExercises(unit)).map(exercise => [exercise.code, exercise]),
+    );
+    const exercises = rows.map(
+      ({ phase, code, title, minutes, milestone }): NewExercise => ({
+        phase,
+        code,
+        title,
+        requiredMinutes: minutes,
+        isMilestone: milestone,
+      }),
+    );
+    await saveExercises(unit, exercises);
+    for (const exercise of exercises) {
+      report.count(effectOn(stored.get(exercise.code), exercise));
+    }
+  },
+};

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const CLOCK = /^(\d+):([0-5]\d)(?::00)?$/;
+const DECIMAL = /^(\d+([.,]\d*)?|[.,]\d+)$/;
+// 1.250 is a thousand times more to some people than to others.
+const MAYBE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** Minutes, from `12:30` or from a number of units of `unitMin` minutes. */
+function duration(
+  unitMin: number,
+  expected: string,
+): z.ZodType<number, string> {
+  return z.string().transform((text, context) => {
+    const [, hours, minutes] = CLOCK.exec(text) ?? [];
+    if (hours) {
+      return Number(hours) * 60 + Number(minutes);
+    }
+    if (MAYBE_THOUSANDS.test(text)) {
+      context.addIssue(
+        `could be a fraction or thousands. Write ${expected}, with no thousands separator`,
+      );
+    } else if (!DECIMAL.test(text)) {
+      context.addIssue(`is not a length of time. Write ${expected}`);
+    }
+    return Number(text.replace(',', '.')) * unitMin;
+  });
+}
+
+export const hoursCell = duration(60, 'hours as 12:30, 12.5 or 12,5').transform(
+  Math.round,
+);
+
+export const minutesCell = duration(1, 'minutes as 90 or 1:30').refine(
+  Number.isInteger,
+  'is not a whole number of minutes',
+);
+
+export const yesNoCell = z.stringbool({
+  truthy: ['yes', 'y', 'true', '1', 'x', 'tak', 'prawda'],
+  falsy: ['no', 'n', 'false', '0', '-', 'nie', 'fałsz'],
+  error: 'is neither yes nor no',
+});
