@@ -6,8 +6,11 @@ const FEATURES = 'server/src/features';
 // Imports run one way: mobile -> domain <- server, and in the app
 // screens -> hooks -> services and stores -> platform.
 const ban = (message, ...group) => ({ group, message });
-const banFolders = (message, ...folders) =>
-  ban(message, ...folders.map(folder => `**/${folder}/*`));
+const banLayers = folders => ({
+  group: folders.map(folder => `**/${folder}/*`),
+  message: 'This layer may not import from one above it.',
+  allowTypeImports: true,
+});
 const banWorkspaces = (...names) =>
   ban(
     'The app and the server share only @flight-school/domain.',
@@ -15,13 +18,15 @@ const banWorkspaces = (...names) =>
   );
 const restrictImports = (files, ...patterns) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+  rules: {
+    '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+  },
 });
 const appLayer = (folders, ...above) =>
   restrictImports(
     folders.map(folder => `mobile/src/${folder}/**`),
     banWorkspaces('server'),
-    banFolders('This layer may not import from one above it.', ...above),
+    banLayers(above),
   );
 
 const restrictSyntax = (files, message, ...selectors) => ({
@@ -72,11 +77,27 @@ module.exports = {
       },
     },
     {
-      files: ['*.mjs', '*.mts'],
+      files: ['*.js', '*.cjs', '*.mjs', '*.mts'],
       parser: '@typescript-eslint/parser',
       parserOptions: { sourceType: 'module' },
     },
     { files: ['*.cjs', '*.config.js'], env: { node: true } },
+    {
+      files: ['*.ts'],
+      excludedFiles: ['mobile/**'],
+      // Playwright's fixtures call a function named `use`.
+      rules: { 'react-hooks/rules-of-hooks': 'off', 'no-div-regex': 'off' },
+    },
+    {
+      files: ['mobile/**'],
+      // Navigators take their headers and icons as render props.
+      rules: {
+        'react/no-unstable-nested-components': [
+          'error',
+          { allowAsProps: true },
+        ],
+      },
+    },
     {
       // These run under Vitest or Playwright, whose API is not Jest's.
       files: ['domain/test/**', 'server/test/**', 'e2e/**'],

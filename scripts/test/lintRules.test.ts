@@ -6,7 +6,7 @@ const eslint = new ESLint();
 async function restrictionsBroken(filePath, code) {
   const [{ messages }] = await eslint.lintText(code, { filePath });
   expect(messages.filter(message => message.fatal)).toEqual([]);
-  return messages.filter(({ ruleId }) => ruleId?.startsWith('no-restricted'));
+  return messages.filter(({ ruleId }) => ruleId?.includes('no-restricted'));
 }
 
 const WALLET = 'server/src/features/wallet/x.ts';
