@@ -1,0 +1,37 @@
+import type {
+  Booking,
+  BookingDefaults,
+  BookingDetail,
+  BookingList,
+} from '@flight-school/domain/booking';
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  listBookings,
+  readBooking,
+  readBookingDefaults,
+} from '../../services/booking/bookingService';
+import { cachedReply, cacheReply } from '../../services/queryClient';
+import { usePagedRead, useRead, type PagedRead } from '../useRead';
+
+/** The open bookings that concern the member, earliest first. */
+export const useBookingList = (
+  list: BookingList,
+  enabled = true,
+): PagedRead<Booking> => usePagedRead(listBookings(list), { enabled });
+
+export const useBookingCount = (list: BookingList, enabled = true): number =>
+  useBookingList(list, enabled).data?.length ?? 0;
+
+export const useBooking = (id: string): UseQueryResult<BookingDetail> =>
+  useRead(readBooking(id));
+
+export const useBookingDefaults = (
+  userId: string | null,
+): UseQueryResult<BookingDefaults> =>
+  useRead(readBookingDefaults(userId), { enabled: userId !== null });
+
+/** Shows a write's reply on the detail screen at once, and keeps it for offline. */
+export function rememberBooking(booking: Booking): void {
+  const call = readBooking(booking.id);
+  cacheReply(call, { ownStudent: false, ...cachedReply(call), ...booking });
+}

@@ -1,0 +1,18 @@
+import {
+  blockSchema,
+  placedBlockSchema,
+  type Block,
+  type NewBlock,
+  type PlacedBlock,
+} from '@flight-school/domain/blocks';
+import { pageOf, type Page } from '@flight-school/domain/fields';
+import { del, get, post, type Call } from '../api';
+
+export const listBlocks = (): Call<Page<Block>> =>
+  get('/blocks', pageOf(blockSchema));
+
+export const createBlock = (block: NewBlock): Call<PlacedBlock> =>
+  post('/blocks', placedBlockSchema, block);
+
+export const liftBlock = (id: string): Call<Block> =>
+  del(`/blocks/${id}`, blockSchema);
