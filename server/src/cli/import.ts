@@ -1,11 +1,13 @@
 import { importFile, type ImportKind } from '../features/imports/importFile';
 import { members } from '../features/imports/members';
+import { questions } from '../features/imports/questions';
 import { syllabus } from '../features/imports/syllabus';
 import { OperatorError } from '../operatorError';
 import { workOnFile } from './fileWork';
 import { withSchool } from './withServices';
 
 const KINDS = new Map<string, ImportKind<unknown>>([
+  ['questions', questions],
   ['syllabus', syllabus],
   ['members', members],
 ]);
