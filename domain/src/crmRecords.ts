@@ -41,7 +41,7 @@ export type ProjectStatus = z.infer<typeof projectStatusSchema>;
 export const taskStatusSchema = z.enum(['todo', 'doing', 'done']);
 export type TaskStatus = z.infer<typeof taskStatusSchema>;
 
-/** Longer text in the CRM makes its row unreadable. This bounds what a phone stores under one key. */
+/** Longer text from the CRM is shown cut short, which bounds what a phone stores under one key. */
 export const MAX_CRM_TEXT = 1000;
 
 // Records hold what the CRM holds, which may be more than our forms accept.

@@ -5,16 +5,13 @@ import {
   type FieldValues,
 } from '@flight-school/domain/crmEdits';
 import type { Entity, SyncState } from '@flight-school/domain/crmRecords';
-import { isFault, type Failure } from '@flight-school/domain/crmSync';
+import type { Failure } from '@flight-school/domain/crmSync';
 import { looksCleaned, type Values } from './values';
 
 /** `retrying` met a fault and goes on by itself; `refused` waits for a person. */
-export const OPEN_STATES = ['pending', 'retrying', 'refused'] as const;
+const OPEN_STATES = ['pending', 'retrying', 'refused'] as const;
 export type EditState =
-  | (typeof OPEN_STATES)[number]
-  | 'synced'
-  | 'conflict'
-  | 'discarded';
+  (typeof OPEN_STATES)[number] | 'synced' | 'conflict' | 'discarded';
 
 export interface StoredEdit extends Omit<Edit, 'entity' | 'recordId'> {
   /** Null for the server's own edits. */
@@ -122,19 +119,28 @@ export class Dossier {
   ): StoredEdit {
     const { id, op, base, changes } = edit;
     const stored: StoredEdit = {
-      ...{ id, op, base, changes, authorId },
-      ...{ state: 'pending', failure: null, carrierId: null, tried: false },
+      id,
+      op,
+      base: { ...base },
+      changes,
+      authorId,
+      state: 'pending',
+      failure: null,
+      carrierId: null,
+      tried: false,
     };
     this.edits.push(stored);
     return stored;
   }
 
-  /** Queues a record that so far exists only here. */
-  sendAsNew(): void {
+  /** Queues the record if it so far exists only here, and says whether it did. */
+  sendAsNew(): boolean {
     const changes = this.record.confirmed as FieldValues | null;
-    if (changes && !this.record.crmId && !this.openCreate) {
-      this.add({ id: randomUUID(), op: 'create', base: {}, changes }, null);
+    if (!changes || this.record.crmId || this.openCreate) {
+      return false;
     }
+    this.add({ id: randomUUID(), op: 'create', base: {}, changes }, null);
+    return true;
   }
 
   mark(
@@ -161,13 +167,14 @@ export class Dossier {
     this.schedule.dueAt = now;
   }
 
-  /** A fault holds up every edit of the record; a refusal only its own. */
-  fail(edit: StoredEdit | undefined, failure: Failure): void {
-    if (isFault(failure.code)) {
-      this.active.forEach(held => this.mark(held, 'retrying', failure));
-    } else if (edit) {
-      this.mark(edit, 'refused', failure);
-    }
+  /** A fault holds up every edit of the record. */
+  holdUp(fault: Failure): void {
+    this.active.forEach(edit => this.mark(edit, 'retrying', fault));
+  }
+
+  release(): void {
+    this.schedule.leaseToken = null;
+    this.schedule.leaseUntil = null;
   }
 
   discard(edit: StoredEdit): void {

@@ -1,0 +1,94 @@
+import {
+  fromMinorUnits,
+  invoiceStatusOn,
+} from '@flight-school/domain/crmInvoices';
+import type { StaffRecord } from '@flight-school/domain/crmRecords';
+import { toIso } from '@flight-school/domain/time';
+import { contactHint } from '../../people/contact';
+import type { EditRow, RecordRow } from '../tables';
+import { Dossier, isOpenEdit, type StoredEdit } from './dossier';
+
+export const toJson = (value: object | null): string | null =>
+  value && JSON.stringify(value);
+
+export const fromJson = <Value>(json: string | null): Value | null =>
+  json === null ? null : JSON.parse(json);
+
+export function toDossier(row: RecordRow, editRows: EditRow[]): Dossier {
+  const { id, entity, crmId, problem } = row;
+  const { dueAt, faults, waitsFor, leaseToken, leaseUntil } = row;
+  return new Dossier(
+    {
+      id,
+      entity,
+      crmId,
+      problem,
+      confirmed: fromJson(row.confirmed),
+      cleaned: JSON.parse(row.cleaned),
+    },
+    { dueAt, faults, waitsFor, leaseToken, leaseUntil },
+    editRows.map(edit => ({
+      ...(fromJson(edit.content) as StoredEdit),
+      id: edit.id,
+      authorId: edit.authorId,
+      state: edit.state,
+      failure: fromJson(edit.failure),
+    })),
+  );
+}
+
+export function recordColumns(
+  dossier: Dossier,
+): Omit<RecordRow, 'seq' | 'updatedAt'> {
+  const { record, schedule, shown, syncState } = dossier;
+  const isBusy = dossier.hasWork || schedule.leaseToken !== null;
+  return {
+    ...record,
+    ...schedule,
+    confirmed: toJson(record.confirmed),
+    cleaned: JSON.stringify(record.cleaned),
+    shown: toJson(shown),
+    syncState,
+    contactHint: contactHint(String(shown?.contact ?? '')) || null,
+    dueAt: isBusy ? schedule.dueAt : null,
+  };
+}
+
+export function editColumns(
+  edit: StoredEdit,
+): Pick<EditRow, 'id' | 'authorId' | 'state' | 'failure' | 'content'> {
+  const { id, authorId, state, failure, ...content } = edit;
+  return {
+    id,
+    authorId,
+    state,
+    failure: toJson(failure),
+    content: isOpenEdit(edit) ? JSON.stringify(content) : null,
+  };
+}
+
+export const SHOWN_COLUMNS = [
+  'id',
+  'entity',
+  'crmId',
+  'shown',
+  'syncState',
+  'updatedAt',
+] as const;
+
+/** The record as phones get it; null once removed. */
+export function toRecord(
+  row: Pick<RecordRow, (typeof SHOWN_COLUMNS)[number]>,
+  today: string,
+): StaffRecord | null {
+  if (row.shown === null) {
+    return null;
+  }
+  const { id, crmId, syncState } = row;
+  const { amountMinor, ...values } = JSON.parse(row.shown);
+  if (row.entity === 'invoice') {
+    values.amount = fromMinorUnits(amountMinor, values.currency);
+    values.status = invoiceStatusOn(values, today);
+  }
+  return { id, crmId, syncState, updatedAt: toIso(row.updatedAt), ...values };
+}
