@@ -19,6 +19,8 @@ import { conflictNotices, overlay, unsentChanges } from './views';
 
 export interface CrmStoreParts {
   storage: KeyValueStorage;
+  /** Where an account's storage keys begin. */
+  homeOf(accountId: string): string;
   transport: Transport;
   newId(): string;
   /** An ISO instant, for display only. */
@@ -74,7 +76,7 @@ async function retryFailed(queue: EditQueue, recordId: string): Promise<void> {
 }
 
 export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
-  const { storage, transport, newId, now } = parts;
+  const { storage, homeOf, transport, newId, now } = parts;
   let current: OpenAccount | null = null;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -91,8 +93,8 @@ export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
   }
 
   function openAccount(accountId: string): OpenAccount {
-    const queue = new EditQueue(storage, accountId);
-    const cache = new RecordCache(storage, accountId);
+    const queue = new EditQueue(storage, homeOf(accountId));
+    const cache = new RecordCache(storage, homeOf(accountId));
     const assertOpen = (): void => {
       if (account !== current) {
         throw new Error('The account was closed');
@@ -245,7 +247,7 @@ export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
       if (accountId === get().accountId) {
         await get().open(null);
       }
-      await inTurn(() => new RecordCache(storage, accountId).clear());
+      await inTurn(() => new RecordCache(storage, homeOf(accountId)).clear());
     },
   }));
   return store;

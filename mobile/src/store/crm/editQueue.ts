@@ -30,8 +30,8 @@ export class EditQueue {
   private readonly byId = new Map<string, QueueEntry>();
   private lastOrder = 0;
 
-  constructor(storage: KeyValueStorage, accountId: string) {
-    this.folder = new JsonFolder(storage, `crm/${accountId}/queue/`);
+  constructor(storage: KeyValueStorage, home: string) {
+    this.folder = new JsonFolder(storage, `${home}/queue/`);
   }
 
   async load(): Promise<void> {

@@ -37,8 +37,7 @@ export class RecordCache {
   private readonly shardOf = new Map<string, number>();
   private readonly unsaved = new Set<number>();
 
-  constructor(storage: KeyValueStorage, accountId: string) {
-    const home = `crm/${accountId}`;
+  constructor(storage: KeyValueStorage, home: string) {
     this.shardFolder = new JsonFolder(storage, `${home}/records/`);
     this.checkpointFolder = new JsonFolder(storage, `${home}/checkpoint`);
   }
