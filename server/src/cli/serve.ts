@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { buildApp } from '../http/app';
 import { OperatorError } from '../operatorError';
@@ -13,6 +12,8 @@ const WEB_FOLDER = fileURLToPath(
   ),
 );
 
+const IDLE_SWEEP_MS = 100;
+
 /** Serves until a signal arrives, then finishes the requests in flight. */
 export async function serveUntilStopped(
   services: Services,
@@ -20,10 +21,10 @@ export async function serveUntilStopped(
 ): Promise<void> {
   const { HOST: host, PORT: port } = services.settings;
   const server = await buildApp(services, WEB_FOLDER);
-  const stopped = Promise.race([
-    once(process, 'SIGTERM'),
-    once(process, 'SIGINT'),
-  ]);
+  // These listeners stay, since npm passes a terminal's Ctrl+C on a second time.
+  const stopped = new Promise(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
   try {
     const address = await server
       .listen({ host, port })
@@ -35,7 +36,12 @@ export async function serveUntilStopped(
     onListening(address);
     await stopped;
   } finally {
-    await server.close();
+    // A connection that finishes its request would otherwise be kept alive.
+    const sweeper = setInterval(
+      () => server.server.closeIdleConnections(),
+      IDLE_SWEEP_MS,
+    );
+    await server.close().finally(() => clearInterval(sweeper));
   }
 }
 

@@ -5,9 +5,19 @@ import {
   type Dialect,
   type QueryResult,
 } from 'kysely';
+import { OperatorError } from '../operatorError';
 import type { Db } from './tables';
 
 export type EngineName = 'sqlite' | 'postgres';
+
+/** The database cannot be reached or written now, through no fault of the query. */
+export class DatabaseUnavailable extends OperatorError {
+  constructor(cause: Error) {
+    super(`The database is not available: ${cause.message || cause.name}`, {
+      cause,
+    });
+  }
+}
 
 export interface SqlResult {
   rows: unknown[];

@@ -4,7 +4,12 @@ import {
   PostgresQueryCompiler,
 } from 'kysely';
 import pg from 'pg';
-import { queryBuilderOver, type Engine, type Transaction } from './engine';
+import {
+  DatabaseUnavailable,
+  queryBuilderOver,
+  type Engine,
+  type Transaction,
+} from './engine';
 import type { Db } from './tables';
 
 const WRITER_LOCK_ID = 7_300_152;
@@ -20,16 +25,27 @@ const BEGIN_WRITE = `begin isolation level read committed;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+// Connection, sign-in, missing database, resources, shutdown, disk and waiting too long.
+const OUTAGE = /^(08|28|3D|53|57|58|55P03|25P03|25006)/;
+
+function explainOutage(error: Error): never {
+  const isQueryFault =
+    error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? '');
+  throw isQueryFault ? error : new DatabaseUnavailable(error);
+}
+
 function queryBuilderFor(client: pg.Pool | pg.PoolClient): Db {
   return queryBuilderOver(
     {
       engine: 'postgres',
       async run(text, parameters, name) {
-        const result = await client.query({
-          text,
-          values: [...parameters],
-          name,
-        });
+        const result = await client
+          .query({
+            text,
+            values: [...parameters],
+            name,
+          })
+          .catch(explainOutage);
         return { rows: result.rows, changes: result.rowCount ?? 0 };
       },
     },
@@ -53,11 +69,11 @@ export function openPostgres(connectionString: string): Engine {
   pool.on('connect', client => client.on('error', ignoreDrop));
 
   async function begin(opening: string): Promise<Transaction> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(explainOutage);
     const transaction: Transaction = {
       db: queryBuilderFor(client),
       execute: async script => {
-        await client.query(script);
+        await client.query(script).catch(explainOutage);
       },
       release: committed => client.release(!committed),
     };

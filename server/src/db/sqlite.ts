@@ -1,10 +1,28 @@
 import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { queryBuilderOver, type Engine, type RunSql } from './engine';
+import {
+  DatabaseUnavailable,
+  queryBuilderOver,
+  type Engine,
+  type RunSql,
+} from './engine';
 import type { Db } from './tables';
 
 const BUSY_TIMEOUT_MS = 5000;
+
+const OUTAGE =
+  /^SQLITE_(FULL|IOERR|BUSY|LOCKED|READONLY|CANTOPEN|NOTADB|CORRUPT)/;
+
+function explainingOutage<Result>(work: () => Result): Result {
+  try {
+    return work();
+  } catch (error) {
+    throw error instanceof Sqlite.SqliteError && OUTAGE.test(error.code)
+      ? new DatabaseUnavailable(error)
+      : error;
+  }
+}
 
 interface Connection {
   handle: Sqlite.Database;
@@ -12,7 +30,7 @@ interface Connection {
   execute(script: string): Promise<void>;
 }
 
-function connect(file: string): Connection {
+function openHandle(file: string): Sqlite.Database {
   const handle = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   handle.pragma('journal_mode = WAL');
   // WAL's usual NORMAL loses acknowledged writes in a power cut.
@@ -21,19 +39,24 @@ function connect(file: string): Connection {
   handle.pragma('temp_store = MEMORY');
   // Erased personal data must not linger in free pages.
   handle.pragma('secure_delete = ON');
+  return handle;
+}
 
+function connect(file: string): Connection {
+  const handle = explainingOutage(() => openHandle(file));
   const prepared = new LRUCache<string, Sqlite.Statement>({
     max: 400,
     memoMethod: sql => handle.prepare(sql),
   });
-  const run: RunSql = async (sql, parameters) => {
-    const statement = prepared.memo(sql);
-    if (!statement.reader) {
-      return { rows: [], changes: statement.run(parameters).changes };
-    }
-    const rows = statement.all(parameters);
-    return { rows, changes: rows.length };
-  };
+  const run: RunSql = async (sql, parameters) =>
+    explainingOutage(() => {
+      const statement = prepared.memo(sql);
+      if (!statement.reader) {
+        return { rows: [], changes: statement.run(parameters).changes };
+      }
+      const rows = statement.all(parameters);
+      return { rows, changes: rows.length };
+    });
   return {
     handle,
     db: queryBuilderOver(
@@ -45,7 +68,9 @@ function connect(file: string): Connection {
       },
     ),
     execute: async script => {
-      script.split(';').forEach(sql => prepared.memo(sql).run());
+      for (const sql of script.split(';')) {
+        await run(sql, []);
+      }
     },
   };
 }

@@ -10,11 +10,11 @@ import {
 import { z } from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
 import { FEATURES } from '../features';
-import { tooManyRequests } from '../refusal';
+import { notFound, tooManyRequests } from '../refusal';
 import type { Services } from '../services';
 import { guardRoutes } from './access';
 import type { Api } from './api';
-import { answerErrors } from './errors';
+import { answerError } from './errors';
 import { enableWrites } from './idempotency';
 import { serveWebApp } from './webApp';
 
@@ -22,9 +22,20 @@ const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 async function addApi(api: Api, services: Services): Promise<void> {
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers({
+      // The app tells the time by this header.
+      date: new Date(services.clock()).toUTCString(),
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
+    done();
+  });
   guardRoutes(api, services);
   enableWrites(api, services);
-  answerErrors(api);
+  api.setNotFoundHandler(() => {
+    throw notFound('route');
+  });
   await api.register(rateLimit, {
     max: services.settings.RATE_LIMIT,
     timeWindow: '1 minute',
@@ -47,10 +58,6 @@ async function addApi(api: Api, services: Services): Promise<void> {
     if (Object.hasOwn(schema?.response ?? {}, 201)) {
       reply.code(201);
     }
-    reply.headers({
-      'cache-control': 'no-store',
-      'x-content-type-options': 'nosniff',
-    });
     done();
   });
 
@@ -90,7 +97,20 @@ export async function buildApp(
     trustProxy: TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: answerError,
   });
+  server.setErrorHandler(answerError);
+  if (LOG_LEVEL === 'debug') {
+    // The route's pattern, never the address or body, which can hold secrets.
+    server.addHook('onResponse', async (request, { statusCode, elapsedTime }) =>
+      request.log.debug({
+        method: request.method,
+        route: request.routeOptions.url,
+        statusCode,
+        elapsedTime,
+      }),
+    );
+  }
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   await server.register(scope =>

@@ -1,12 +1,19 @@
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable } from '../db/engine';
 import { invalid, notFound, Refusal } from '../refusal';
-import type { Api } from './api';
 
 const SHOWN_ISSUES = 5;
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) {
     return error;
+  }
+  if (error instanceof DatabaseUnavailable) {
+    return new Refusal(503, {
+      code: 'unavailable',
+      message:
+        "The school's database cannot be reached or is full. Try again shortly",
+    });
   }
   if (error.validation) {
     const issues = error.validation.slice(0, SHOWN_ISSUES).map(issue => {
@@ -31,15 +38,15 @@ function toRefusal(error: FastifyError): Refusal {
   });
 }
 
-export function answerErrors(api: Api): void {
-  api.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { status, problem } = toRefusal(error);
-    if (status >= 500) {
-      request.log.error({ err: error, route: request.routeOptions.url });
-    }
-    return reply.code(status).send(problem);
-  });
-  api.setNotFoundHandler(() => {
-    throw notFound('route');
-  });
+/** Answers every failure as `{code, message}`. */
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, problem } = toRefusal(error);
+  if (status >= 500) {
+    request.log.error({ err: error, route: request.routeOptions.url });
+  }
+  reply.code(status).send(problem);
 }

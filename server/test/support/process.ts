@@ -39,6 +39,7 @@ export async function spawnServer(env, command = 'serve') {
   });
   return {
     origin,
+    pid: child.pid,
     output,
     stop(signal = 'SIGTERM') {
       child.kill(signal);
