@@ -2,17 +2,17 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+const COMMAND = [
+  '--import',
+  import.meta.resolve('tsx'),
+  fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
+];
 
-function launch(args, env) {
-  const child = spawn(
-    process.execPath,
-    ['--import', import.meta.resolve('tsx'), MAIN, ...args],
-    {
-      env: { PATH: process.env.PATH, ...env },
-      stdio: ['ignore', 'pipe', 'pipe'],
-    },
-  );
+function launch(nodeArgs, env) {
+  const child = spawn(process.execPath, nodeArgs, {
+    env: { PATH: process.env.PATH, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', chunk => (output.stdout += chunk));
   child.stderr.on('data', chunk => (output.stderr += chunk));
@@ -21,11 +21,16 @@ function launch(args, env) {
 }
 
 /** Runs `flight-school ...args` to its end. Resolves to `{ code, stdout, stderr }`. */
-export const runCommand = (args, env) => launch(args, env).ended;
+export const runCommand = (args, env) =>
+  launch([...COMMAND, ...args], env).ended;
 
 /** `flight-school serve` as a process of its own, on the real clock. */
-export async function spawnServer(env, command = 'serve') {
-  const { child, output, ended } = launch([command], { PORT: '0', ...env });
+export const spawnServer = (env, command = 'serve') =>
+  spawnListener([...COMMAND, command], env);
+
+/** Starts Node and waits until it prints a loopback address. */
+export async function spawnListener(nodeArgs, env) {
+  const { child, output, ended } = launch(nodeArgs, { PORT: '0', ...env });
   const origin = await new Promise((resolve, reject) => {
     child.stdout.on('data', () => {
       const [address] = /http:\/\/127\.0\.0\.1:\d+/.exec(output.stdout) ?? [];
