@@ -34,6 +34,18 @@ onBothEngines('importing questions', open => {
     ]);
   });
 
+  test('takes another spelling of a subject for the same one', async () => {
+    const { load, stored } = await setUp();
+    await load(csv(HEADER, 'Air law;One?;e;f;g;h;a'));
+    await load(
+      csv(HEADER, 'AIR\u00a0LAW;One?;e;f;g;h;a', 'air law.;Two?;e;f;g;h;a'),
+    );
+    expect((await stored()).map(row => row.subject)).toEqual([
+      'Air law',
+      'Air law',
+    ]);
+  });
+
   test('keeps answers that a workbook turned into numbers', async () => {
     const { load, stored } = await setUp();
     const answers = [

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { identifyQuestions, saveQuestions } from '../theory/saveQuestions';
 import { effectOn } from './effect';
 import type { ImportKind } from './importFile';
+import { firstSpellings } from './labels';
 
 const { subject, text, options, explanation } = newQuestionSchema.shape;
 const [option] = options.def.items;
@@ -48,7 +49,10 @@ export const questions: ImportKind<QuestionLine> = {
     const stored = new Map(
       bank.map(row => [row.id, { ...row, options: JSON.parse(row.options) }]),
     );
-    const incoming = rows.map(toQuestion);
+    const spell = firstSpellings(bank.map(row => row.subject));
+    const incoming = rows.map(row =>
+      toQuestion({ ...row, subject: spell(row.subject) }),
+    );
     await saveQuestions(unit, incoming);
     for (const question of identifyQuestions(incoming)) {
       report.count(effectOn(stored.get(question.id), question));

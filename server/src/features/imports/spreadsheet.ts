@@ -33,8 +33,14 @@ export interface Grid {
   rows: Row[];
 }
 
+// Text pasted from the web brings spaces that look the same, or cannot be seen.
 const tidy = (text: string): string =>
-  text.normalize().replace(/\r\n?/g, '\n').trim();
+  text
+    .normalize()
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/\p{Zs}/gu, ' ')
+    .trim();
 
 const tooManyRows = (): ImportRefused =>
   new ImportRefused(`The file has more than ${MAX_ROWS} rows. Split it.`);

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { listExercises, saveExercises } from '../training/exercises';
 import { effectOn } from './effect';
 import type { ImportKind } from './importFile';
+import { firstSpellings } from './labels';
 import { minutesCell, yesNoCell } from './values';
 
 const schema = z.object({
@@ -23,9 +24,10 @@ export const syllabus: ImportKind<z.infer<typeof schema>> = {
     const stored = new Map(
       (await listExercises(unit)).map(exercise => [exercise.code, exercise]),
     );
+    const spell = firstSpellings();
     const exercises = rows.map(
       ({ phase, code, title, minutes, milestone }): NewExercise => ({
-        phase,
+        phase: spell(phase),
         code,
         title,
         requiredMinutes: minutes,

@@ -10,7 +10,8 @@ function duration(
   unitMin: number,
   expected: string,
 ): z.ZodType<number, string> {
-  return z.string().transform((text, context) => {
+  return z.string().transform((typed, context) => {
+    const text = typed.replace(/(?<=\d) (?=\d{3})/g, '');
     const [, hours, minutes] = CLOCK.exec(text) ?? [];
     if (hours) {
       return Number(hours) * 60 + Number(minutes);
