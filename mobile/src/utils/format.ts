@@ -42,6 +42,11 @@ export interface Format {
 }
 
 const dateLocales = { en: enGB, pl };
+// A phone's Intl has data for English only.
+const numberMarks: Record<Locale, Record<string, string>> = {
+  en: {},
+  pl: { ',': '\u00a0', '.': ',' },
+};
 const PLAIN_DATE_LENGTH = 10;
 
 const toInstant = (when: When): number => new Date(when).getTime();
@@ -102,9 +107,11 @@ export function createFormat(language: Locale, zone: string): Format {
             roundingMethod: 'floor',
           }),
     number: (value, fractionDigits) =>
-      value.toLocaleString(language, {
+      new Intl.NumberFormat('en', {
         minimumFractionDigits: fractionDigits,
         maximumFractionDigits: fractionDigits,
-      }),
+      })
+        .format(value)
+        .replace(/[,.]/g, mark => numberMarks[language][mark] ?? mark),
   };
 }

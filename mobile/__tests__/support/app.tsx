@@ -1,0 +1,72 @@
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import App from '../../App';
+import { secureStore } from '../../src/platform/secureStore';
+import { storage } from '../../src/platform/storage';
+import { client } from '../../src/services/api';
+import { queryClient } from '../../src/services/queryClient';
+import { useQuestions } from '../../src/store/confirmation';
+import { useConnection } from '../../src/store/connection';
+import { usePreferences } from '../../src/store/preferences';
+import { useSession } from '../../src/store/session';
+
+configure({ asyncUtilTimeout: 15_000 });
+queryClient.setDefaultOptions({
+  ...queryClient.getDefaultOptions(),
+  // Collection timers would keep Jest running.
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+});
+
+let offline = false;
+const realFetch = global.fetch;
+global.fetch = (...args) =>
+  offline
+    ? Promise.reject(new TypeError('Network request failed'))
+    : realFetch(...args);
+
+export const goOffline = () => (offline = true);
+export const goOnline = () => (offline = false);
+
+export function connectTo({ origin }) {
+  require('../../src/platform/serverUrl').serverUrl = origin;
+  client.defaults.baseURL = origin;
+}
+
+/** Drops what the app held in memory, and keeps what the device stores. */
+function quitApp() {
+  cleanup();
+  queryClient.clear();
+  for (const store of [useSession, useConnection, useQuestions]) {
+    store.setState(store.getInitialState(), true);
+  }
+}
+
+/** Starts the real app against a server, as `person` if given. Call it again to relaunch. */
+export async function launchApp(server, person?) {
+  quitApp();
+  connectTo(server);
+  if (person) {
+    await secureStore.write(person.token);
+  }
+  render(<App />);
+  await act(async () => {});
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+afterEach(async () => {
+  quitApp();
+  goOnline();
+  usePreferences.setState(usePreferences.getInitialState(), true);
+  await Promise.all([storage.clear(), secureStore.erase()]);
+});
