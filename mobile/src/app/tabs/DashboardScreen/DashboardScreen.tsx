@@ -1,0 +1,56 @@
+import { useEffect, type ReactElement } from 'react';
+import { Box, Loaded, Screen, Text } from '../../../components';
+import { useBookingList } from '../../../hooks/booking/useBookings';
+import { useFormat } from '../../../hooks/useFormat';
+import { useToday } from '../../../hooks/useNow';
+import { useUser } from '../../../hooks/useUser';
+import { refreshReads } from '../../../services/queryClient';
+import { useT } from '../../../translation/useT';
+import { useAppNavigation } from '../../navigation/params';
+import { Duties } from './components/Duties';
+import { ExpiringDocuments } from './components/ExpiringDocuments';
+import { Figures } from './components/Figures';
+import { NextFlights } from './components/NextFlights';
+import { WeatherCard } from './components/WeatherCard';
+
+const SHOWN_PATHS = ['/bookings', '/wallet', '/documents', '/notifications'];
+
+export function DashboardScreen(): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [firstName] = useUser().name.split(' ');
+  const upcoming = useBookingList('upcoming');
+
+  useEffect(() => {
+    let hasLeft = false;
+    const stops = [
+      navigation.addListener('blur', () => (hasLeft = true)),
+      navigation.addListener(
+        'focus',
+        () => hasLeft && refreshReads(SHOWN_PATHS),
+      ),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [navigation]);
+
+  // Each part loads for itself, so that none waits for the bookings.
+  return (
+    <Screen query={{ ...upcoming, data: null, isStale: false }}>
+      <Box>
+        <Text variant="note">{format.longDay(today)}</Text>
+        <Text variant="title">
+          {t('dashboard.greeting', { name: firstName })}
+        </Text>
+      </Box>
+      <WeatherCard />
+      <Duties />
+      <Loaded query={upcoming}>
+        {bookings => <NextFlights bookings={bookings} />}
+      </Loaded>
+      <ExpiringDocuments />
+      <Figures />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import {
+  Box,
+  IconTile,
+  outlined,
+  Tappable,
+  Text,
+  type IconName,
+} from '../../../../components';
+import type { Tone } from '../../../../styles/palette';
+
+interface TileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value: string | number;
+  note?: string;
+  onPress(): void;
+}
+
+/** One figure, sharing a row with others. */
+export function Tile({
+  icon,
+  tone,
+  label,
+  value,
+  note,
+  onPress,
+}: TileProps): ReactElement {
+  return (
+    <Tappable {...outlined} flex={1} padding="m" gap="s" onPress={onPress}>
+      <IconTile name={icon} tone={tone} size={32} />
+      <Box>
+        <Text variant="caption">{label}</Text>
+        <Text variant="heading">{value}</Text>
+        {note ? <Text variant="caption">{note}</Text> : null}
+      </Box>
+    </Tappable>
+  );
+}
