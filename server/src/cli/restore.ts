@@ -1,5 +1,6 @@
 import { openDatabase } from '../db/database';
 import { checkBackup, restore } from '../features/backup/restore';
+import { createServices } from '../services';
 import { readSettings } from '../settings';
 import { workOnFile } from './fileWork';
 
@@ -9,7 +10,7 @@ export function runRestore(file: string): Promise<void> {
     const backup = await checkBackup(file);
     const database = await openDatabase(settings);
     try {
-      await restore(database, backup, done =>
+      await restore(createServices(database, settings), backup, done =>
         showProgress(done, backup.rowCount),
       );
     } finally {

@@ -11,7 +11,10 @@ import { fromSql } from '../../src/db/migrations/migration';
 import { backUp } from '../../src/features/backup/backUp';
 import { holdsSchool } from '../../src/features/backup/layout';
 import { checkBackup, restore } from '../../src/features/backup/restore';
+import { readState } from '../../src/features/crm/state';
 import { saveSchool } from '../../src/features/school/school';
+import { createServices } from '../../src/services';
+import { readSettings } from '../../src/settings';
 import { fileWith, scratchPath } from '../imports/files';
 import { httpClient } from '../support/client';
 import { hasPostgres, onBothEngines, openSchool } from '../support/engines';
@@ -22,7 +25,11 @@ async function emptyDatabase(engine) {
   const { env, remove } = await createLocation(engine);
   const database = await openDatabase(env);
   onTestFinished(() => database.close().then(remove));
-  return { env, database };
+  return {
+    env,
+    database,
+    services: createServices(database, readSettings(env)),
+  };
 }
 
 /** Every row of every table, found without the backup's own code. */
@@ -69,12 +76,23 @@ onBothEngines('a backup', (open, engine) => {
       }));
       await db.insertInto('keyless').values(keyless).execute();
     });
-    const { database } = await emptyDatabase(other);
-    await restore(database, await checkBackup(await backupOf(school)));
+    const { database, services } = await emptyDatabase(other);
+    await restore(services, await checkBackup(await backupOf(school)));
 
     const original = await contentOf(school.services.database.read);
-    expect(original.users.length).toBeGreaterThan(0);
-    expect(await contentOf(database.read)).toEqual(original);
+    expect(original.bookings.length).toBeGreaterThan(0);
+    expect(await contentOf(database.read)).toEqual({
+      ...original,
+      crmState: expect.anything(),
+    });
+    // Staff phones may hold newer records than the backup, so their feed starts again.
+    const { feedId, ...crmState } = await readState(
+      school.services.database.read,
+    );
+    expect(await readState(database.read)).toEqual({
+      ...crmState,
+      feedId: expect.toSatisfy(id => id !== feedId),
+    });
     await expect(
       database.write(db => db.deleteFrom('users').execute()),
     ).rejects.toThrow(/foreign key/i);
@@ -131,8 +149,8 @@ onBothEngines('a backup', (open, engine) => {
     addMigration(`
       alter table users rename column name to "fullName";
       update users set phone = 'migrated'`);
-    const { database } = await emptyDatabase(engine);
-    await restore(database, await checkBackup(file));
+    const { database, services } = await emptyDatabase(engine);
+    await restore(services, await checkBackup(file));
     await migrate(database);
     expect(
       await database.read.selectFrom('users').selectAll().execute(),
@@ -151,14 +169,14 @@ onBothEngines('a backup', (open, engine) => {
 
   test('that fails halfway leaves no school, and can be tried again', async () => {
     const backup = await checkBackup(await backupOf(await open()));
-    const { database } = await emptyDatabase(engine);
+    const { database, services } = await emptyDatabase(engine);
     await expect(
-      restore(database, backup, () => {
+      restore(services, backup, () => {
         throw new Error('Power cut');
       }),
     ).rejects.toThrow('Power cut');
     expect(await holdsSchool(database.read)).toBe(false);
-    await restore(database, backup);
+    await restore(services, backup);
     expect(await holdsSchool(database.read)).toBe(true);
   });
 });

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
 import type { EngineName } from '../../db/engine';
 import { migrate } from '../../db/migrate';
 import { MIGRATIONS } from '../../db/migrations';
 import type { Db } from '../../db/tables';
 import { OperatorError } from '../../operatorError';
+import type { Services } from '../../services';
+import { restartFeed } from '../crm/state';
+import { readSchool } from '../school/school';
 import { readMigrations, readPages, type RowPage } from './archive';
 import {
   holdsSchool,
@@ -78,7 +80,7 @@ async function insert(
  * and later migrations then bring them up to date.
  */
 export async function restore(
-  database: Database,
+  { database, settings, clock }: Services,
   { file, migrations, tables }: CheckedBackup,
   onProgress: (rowCount: number) => void = () => undefined,
 ): Promise<void> {
@@ -106,5 +108,7 @@ export async function restore(
       }
     });
     await runMigrations(db, engine, name => !migrations.includes(name));
+    const school = await readSchool(db);
+    await restartFeed({ db, school, settings, now: clock(), writable: true });
   });
 }

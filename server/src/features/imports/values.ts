@@ -21,7 +21,9 @@ function duration(
         `could be a fraction or thousands. Write ${expected}, with no thousands separator`,
       );
     } else if (!DECIMAL.test(text)) {
-      context.addIssue(`is not a length of time. Write ${expected}`);
+      context.addIssue(
+        `is not a length of time. Write ${expected}, with no unit or thousands separator`,
+      );
     }
     return Number(text.replace(',', '.')) * unitMin;
   });
