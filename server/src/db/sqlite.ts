@@ -35,6 +35,8 @@ function openHandle(file: string): Sqlite.Database {
   handle.pragma('journal_mode = WAL');
   // WAL's usual NORMAL loses acknowledged writes in a power cut.
   handle.pragma('synchronous = FULL');
+  // Copying the log back less often writes a busy page once instead of many times.
+  handle.pragma('wal_autocheckpoint = 8000');
   handle.pragma('foreign_keys = ON');
   handle.pragma('temp_store = MEMORY');
   // Erased personal data must not linger in free pages.

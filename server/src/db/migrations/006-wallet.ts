@@ -26,6 +26,7 @@ export default fromSql(`
     at bigint not null,
     primary key ("userId", position)
   ) without rowid;
-  create index ledger_debt on ledger ("userId", "packageId") where "packageId" is null;
+  create index ledger_debt on ledger ("userId", "packageId", "entryId", "bookingId", "deltaMin")
+    where "packageId" is null;
   create index ledger_by_entry on ledger ("entryId") where "entryId" is not null;
 `);
