@@ -23,6 +23,11 @@ const scratch = mkdtempSync(join(tmpdir(), 'flight-school-phones-'));
 const megabytes = (file: string): number => statSync(file).size / 1e6;
 const dependencies = Object.keys(app.dependencies);
 
+function folderOf(name: string): string {
+  const own = `mobile/node_modules/${name}`;
+  return existsSync(own) ? own : `node_modules/${name}`;
+}
+
 async function checkBundle(platform: string): Promise<void> {
   const bundle = join(scratch, `${platform}.js`);
   const bytecode = join(scratch, `${platform}.hbc`);
@@ -64,7 +69,7 @@ async function checkAutolinking(): Promise<void> {
   );
   const native = dependencies.filter(
     name =>
-      name !== 'react-native' && existsSync(`node_modules/${name}/android`),
+      name !== 'react-native' && existsSync(join(folderOf(name), 'android')),
   );
   for (const platform of PLATFORMS) {
     assert(config.project[platform], `No ${platform} project was found`);
@@ -78,7 +83,7 @@ async function checkAutolinking(): Promise<void> {
 
 async function checkCodegen(): Promise<void> {
   const specs: string[] = dependencies
-    .map(name => readFileSync(`node_modules/${name}/package.json`, 'utf8'))
+    .map(name => readFileSync(join(folderOf(name), 'package.json'), 'utf8'))
     .flatMap(manifest => JSON.parse(manifest).codegenConfig?.name ?? []);
   for (const platform of PLATFORMS) {
     const output = join(scratch, `${platform}-codegen`);
