@@ -1,0 +1,76 @@
+import { newAvailabilitySchema } from '@flight-school/domain/availability';
+import {
+  clockToMinute,
+  instantAt,
+  shiftDate,
+  toIso,
+} from '@flight-school/domain/time';
+import type { ReactElement } from 'react';
+import {
+  DateField,
+  Field,
+  FormScreen,
+  Row,
+  TimeField,
+} from '../../../../components';
+import { useForm } from '../../../../hooks/useForm';
+import { useToday } from '../../../../hooks/useNow';
+import { useSchool } from '../../../../hooks/useSchool';
+import { useWrite } from '../../../../hooks/useWrite';
+import { addRange } from '../../../../services/availability/availabilityService';
+import { useT } from '../../../../translation/useT';
+import { showToast } from '../../../../utils/toast';
+import type { ScreenProps } from '../../../navigation/params';
+
+export function NewAvailabilityScreen({
+  navigation,
+}: ScreenProps<'NewAvailability'>): ReactElement {
+  const t = useT();
+  const today = useToday();
+  const { opensAt, closesAt, timeZone } = useSchool();
+  const add = useWrite(addRange, { refreshes: ['/availability'] });
+  const instant = (date: string, clock: string): string =>
+    toIso(instantAt(date, clockToMinute(clock), timeZone));
+  const form = useForm({
+    initial: {
+      date: shiftDate(today, 1),
+      start: opensAt,
+      end: closesAt,
+      note: '',
+    },
+    schema: newAvailabilitySchema,
+    toInput: ({ date, start, end, note }) => ({
+      start: instant(date, start),
+      end: instant(date, end),
+      note,
+    }),
+    async onSubmit(range) {
+      await add.run(range);
+      showToast(t('common.saved'), t('availability.added'));
+      navigation.goBack();
+    },
+  });
+  const hours = { grow: true, min: opensAt, max: closesAt };
+  return (
+    <FormScreen form={form}>
+      <DateField
+        label={t('availability.day')}
+        min={today}
+        {...form.field('date')}
+      />
+      <Row alignItems="flex-start">
+        <TimeField
+          label={t('availability.from')}
+          {...hours}
+          {...form.field('start')}
+        />
+        <TimeField
+          label={t('availability.to')}
+          {...hours}
+          {...form.field('end')}
+        />
+      </Row>
+      <Field optional label={t('availability.note')} {...form.field('note')} />
+    </FormScreen>
+  );
+}

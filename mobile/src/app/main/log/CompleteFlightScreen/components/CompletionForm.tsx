@@ -1,0 +1,108 @@
+import type { Booking } from '@flight-school/domain/booking';
+import { isHire } from '@flight-school/domain/bookingRights';
+import {
+  flightReportSchema,
+  flownMinutes,
+  type FlightReport,
+} from '@flight-school/domain/flightLog';
+import { minutesIn, toSpan } from '@flight-school/domain/time';
+import type { ReactElement } from 'react';
+import { Banner, Card, FormScreen } from '../../../../../components';
+import { useDirectory } from '../../../../../hooks/useDirectory';
+import { useForm } from '../../../../../hooks/useForm';
+import { useFormat } from '../../../../../hooks/useFormat';
+import { useNow } from '../../../../../hooks/useNow';
+import { useWrite } from '../../../../../hooks/useWrite';
+import { completeFlight } from '../../../../../services/log/logService';
+import { useOnline } from '../../../../../store/connection';
+import { useT } from '../../../../../translation/useT';
+import { showToast } from '../../../../../utils/toast';
+import { useAppNavigation } from '../../../../navigation/params';
+import {
+  LessonFields,
+  RemarksField,
+  TimeFields,
+  WalletEffect,
+} from '../../components/FlightFields';
+import {
+  BLANK_LESSON,
+  confirmOverrun,
+  withTimeRule,
+  type LessonValues,
+} from '../../components/flightForm';
+
+const schema = withTimeRule(flightReportSchema);
+
+function asBooked(booking: Booking): LessonValues {
+  const minutes = minutesIn(toSpan(booking));
+  return {
+    ...BLANK_LESSON,
+    ...(booking.instructorId
+      ? { dualMin: minutes }
+      : { soloMin: minutes, picMin: minutes }),
+    exerciseId: booking.exerciseId,
+  };
+}
+
+export function CompletionForm({
+  booking,
+}: {
+  booking: Booking;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const started = useNow() >= Date.parse(booking.start);
+  const aircraft = useDirectory().findAircraft(booking.aircraftId);
+  const complete = useWrite((report: FlightReport) =>
+    completeFlight(booking.id, report),
+  );
+  const form = useForm({
+    initial: asBooked(booking),
+    schema,
+    draft: `flight/${booking.id}`,
+    async onSubmit(report) {
+      await complete.run(report);
+      showToast(
+        t('log.complete.done'),
+        t('log.debited', { minutes: flownMinutes(report) }),
+      );
+      navigation.goBack();
+    },
+  });
+  const obstacle =
+    (!started && t('log.errors.not_started')) ||
+    (!online && t('log.complete.offline'));
+
+  return (
+    <FormScreen
+      form={form}
+      hideFailure={!online}
+      footer={
+        obstacle ? (
+          <Banner tone="warning" message={obstacle} />
+        ) : (
+          <WalletEffect chargeMin={flownMinutes(form.values)} />
+        )
+      }
+      submit={{
+        label: t('log.complete.submit'),
+        disabled: Boolean(obstacle),
+        onPress: async () =>
+          (await confirmOverrun(form.values, booking)) && form.submit(),
+      }}
+    >
+      <Card
+        icon="airplane"
+        title={booking.userName}
+        detail={[format.span(booking), aircraft?.registration]
+          .filter(Boolean)
+          .join(' · ')}
+      />
+      <TimeFields form={form} soloOnly={isHire(booking)} />
+      {!isHire(booking) && <LessonFields form={form} offersTick />}
+      <RemarksField form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  flownMinutes,
+  unbookedFlightSchema,
+} from '@flight-school/domain/flightLog';
+import type { ReactElement } from 'react';
+import {
+  DateField,
+  FormScreen,
+  MemberSelect,
+  Select,
+  Text,
+} from '../../../../components';
+import { useDirectory } from '../../../../hooks/useDirectory';
+import { useForm } from '../../../../hooks/useForm';
+import { useMemberName } from '../../../../hooks/useMemberName';
+import { useToday } from '../../../../hooks/useNow';
+import { useWrite } from '../../../../hooks/useWrite';
+import { fileUnbookedFlight } from '../../../../services/log/logService';
+import { useT } from '../../../../translation/useT';
+import { showToast } from '../../../../utils/toast';
+import type { ScreenProps } from '../../../navigation/params';
+import {
+  LessonFields,
+  RemarksField,
+  TimeFields,
+  WalletEffect,
+} from '../components/FlightFields';
+import { BLANK_LESSON, withTimeRule } from '../components/flightForm';
+
+const schema = withTimeRule(unbookedFlightSchema);
+
+export function FileFlightScreen({
+  navigation,
+  route,
+}: ScreenProps<'FileFlight'>): ReactElement {
+  const t = useT();
+  const today = useToday();
+  const { aircraft } = useDirectory();
+  const name = useMemberName(route.params?.userId);
+  const file = useWrite(fileUnbookedFlight);
+  const form = useForm({
+    initial: {
+      ...BLANK_LESSON,
+      userId: route.params?.userId ?? null,
+      aircraftId: null as string | null,
+      date: today,
+    },
+    schema,
+    async onSubmit(flight) {
+      await file.run(flight);
+      showToast(
+        t('log.unbooked.done'),
+        t('log.debited', { minutes: flownMinutes(flight) }),
+      );
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen
+      form={form}
+      footer={<WalletEffect chargeMin={flownMinutes(form.values)} />}
+    >
+      <Text variant="note">{t('log.unbooked.intro')}</Text>
+      <MemberSelect
+        label={t('log.member')}
+        initialName={name}
+        {...form.field('userId')}
+      />
+      <Select
+        label={t('log.aircraft')}
+        options={aircraft
+          .filter(({ active }) => active)
+          .map(({ id, registration, type }) => ({
+            value: id,
+            label: registration,
+            detail: type,
+          }))}
+        {...form.field('aircraftId')}
+      />
+      <DateField label={t('log.date')} max={today} {...form.field('date')} />
+      <TimeFields form={form} />
+      <LessonFields form={form} offersTick />
+      <RemarksField form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import { newPackageSchema } from '@flight-school/domain/wallet';
+import type { ReactElement } from 'react';
+import {
+  Banner,
+  Card,
+  DateField,
+  DurationField,
+  FormScreen,
+} from '../../../../components';
+import { useForm } from '../../../../hooks/useForm';
+import { useMemberName } from '../../../../hooks/useMemberName';
+import { useToday } from '../../../../hooks/useNow';
+import { useWallet } from '../../../../hooks/useWallet';
+import { useWrite } from '../../../../hooks/useWrite';
+import { addPackage } from '../../../../services/wallet/walletService';
+import { useT } from '../../../../translation/useT';
+import { showToast } from '../../../../utils/toast';
+import type { ScreenProps } from '../../../navigation/params';
+
+export function NewPackageScreen({
+  navigation,
+  route,
+}: ScreenProps<'NewPackage'>): ReactElement {
+  const t = useT();
+  const today = useToday();
+  const { userId } = route.params;
+  const name = useMemberName(userId);
+  const debtMin = useWallet(userId).data?.debtMin ?? 0;
+  const add = useWrite(addPackage);
+  const form = useForm({
+    initial: {
+      userId,
+      purchasedMin: 0,
+      purchasedAt: today,
+      expiresOn: null as string | null,
+    },
+    schema: newPackageSchema,
+    async onSubmit(input) {
+      showToast(
+        t('wallet.add.done'),
+        t('wallet.packages.name', await add.run(input)),
+      );
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form}>
+      {name && <Card icon="account-outline" title={name} />}
+      <DurationField
+        label={t('wallet.add.time')}
+        {...form.field('purchasedMin')}
+      />
+      <DateField
+        label={t('wallet.add.boughtOn')}
+        max={today}
+        {...form.field('purchasedAt')}
+      />
+      <DateField
+        optional
+        label={t('wallet.packages.validUntil')}
+        placeholder={t('wallet.packages.noExpiry')}
+        min={form.values.purchasedAt}
+        onClear={() => form.set({ expiresOn: null })}
+        {...form.field('expiresOn')}
+      />
+      {debtMin > 0 && (
+        <Banner message={t('wallet.add.paysDebt', { debtMin })} />
+      )}
+    </FormScreen>
+  );
+}
