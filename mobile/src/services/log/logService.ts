@@ -14,6 +14,7 @@ import {
   type UnbookedFlight,
 } from '@flight-school/domain/flightLog';
 import { del, get, patch, post, put, type Call } from '../api';
+import type { PrivateFile } from '../files/privateFiles';
 
 const entryPageSchema = pageOf(logEntrySchema);
 
@@ -24,7 +25,13 @@ export const readLogSummary = (userId: string): Call<LogSummary> =>
   get('/log/totals', logSummarySchema, { userId });
 
 export const readEntry = (id: string): Call<LogEntryDetail> =>
-  get(`/log/${id}`, logEntryDetailSchema);
+  get(`/log/${encodeURIComponent(id)}`, logEntryDetailSchema);
+
+export const logExport = (userId: string): PrivateFile => ({
+  url: '/log/export',
+  params: { userId },
+  name: 'flight-log.csv',
+});
 
 export const completeFlight = (
   bookingId: string,

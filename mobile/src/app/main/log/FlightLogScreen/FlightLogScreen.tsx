@@ -1,11 +1,18 @@
 import { keepsPrivateEntries } from '@flight-school/domain/flightLog';
 import type { ReactElement } from 'react';
-import { Button, ListScreen, Section } from '../../../../components';
+import {
+  Button,
+  IconButton,
+  ListScreen,
+  Section,
+} from '../../../../components';
 import { useMemberName } from '../../../../hooks/useMemberName';
+import { useOpenFile } from '../../../../hooks/useOpenFile';
 import { usePagedRead, useRead } from '../../../../hooks/useRead';
 import { useUser } from '../../../../hooks/useUser';
 import {
   listEntries,
+  logExport,
   readLogSummary,
 } from '../../../../services/log/logService';
 import { useT } from '../../../../translation/useT';
@@ -25,6 +32,7 @@ export function FlightLogScreen({
   const name = useMemberName(isOwn ? undefined : userId);
   const entries = usePagedRead(listEntries(userId));
   const summary = useRead(readLogSummary(userId));
+  const file = useOpenFile();
   const totals = summary.data?.flights ? summary.data : null;
 
   const adding = isOwn
@@ -41,6 +49,16 @@ export function FlightLogScreen({
     <ListScreen
       title={name}
       query={alongside(entries, summary)}
+      action={
+        totals && (
+          <IconButton
+            icon="tray-arrow-down"
+            label={t('log.export')}
+            disabled={file.isPending}
+            onPress={() => file.open(logExport(userId))}
+          />
+        )
+      }
       header={
         totals && (
           <>

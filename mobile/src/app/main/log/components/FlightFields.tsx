@@ -74,12 +74,13 @@ export function LessonFields({
         onChange={id => form.set({ exerciseId: id, completesExercise: false })}
       />
       <Chips
+        optional
         label={t('log.assessment')}
         options={assessmentOptions(t)}
         value={assessment}
         onChange={grade =>
           form.set({
-            assessment: grade,
+            assessment: grade === assessment ? null : grade,
             completesExercise: completesExercise && !findTickProblem(grade),
           })
         }

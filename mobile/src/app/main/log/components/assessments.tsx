@@ -13,10 +13,10 @@ const TONES: Record<Assessment, Tone> = {
   unsatisfactory: 'error',
 };
 
-export const assessmentOptions = (t: Translate): Option<Assessment | null>[] =>
-  [...[...assessmentSchema.options].reverse(), null].map(value => ({
+export const assessmentOptions = (t: Translate): Option<Assessment>[] =>
+  [...assessmentSchema.options].reverse().map(value => ({
     value,
-    label: t(`log.assessments.${value ?? 'none'}`),
+    label: t(`log.assessments.${value}`),
   }));
 
 export function AssessmentBadge({

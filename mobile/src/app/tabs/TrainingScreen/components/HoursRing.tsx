@@ -22,11 +22,10 @@ export default function HoursRing({
       strokeWidth={9}
       legend={false}
       color={colors.accent}
-      backgroundRingColor={colors.quiet}
       centerLabel={`${Math.floor(share * 100)}%`}
       theme={{
         background: colors.card,
-        plotBackground: colors.card,
+        grid: colors.quiet,
         text: colors.text,
         typography: { fontFamily: fonts.semiBold },
       }}

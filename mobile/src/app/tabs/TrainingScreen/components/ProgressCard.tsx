@@ -1,11 +1,12 @@
 import type { Exercise } from '@flight-school/domain/syllabus';
 import type { Training } from '@flight-school/domain/training';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Box, Card, Fact, Row, Text } from '../../../../components';
+import { lazyChart } from '../../../../components/ui/lazyChart';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useT } from '../../../../translation/useT';
 
-const HoursRing = lazy(() => import('./HoursRing'));
+const HoursRing = lazyChart(() => import('./HoursRing'));
 
 const RING_SIZE = 96;
 
@@ -25,12 +26,10 @@ export function ProgressCard({
     <Card>
       <Row>
         <Box aria-hidden width={RING_SIZE} height={RING_SIZE}>
-          <Suspense>
-            <HoursRing
-              size={RING_SIZE}
-              share={Math.min(doneMin / requiredMin || 0, 1)}
-            />
-          </Suspense>
+          <HoursRing
+            size={RING_SIZE}
+            share={Math.min(doneMin / requiredMin || 0, 1)}
+          />
         </Box>
         <Box accessible flex={1}>
           <Text variant="note">{t('training.flown')}</Text>

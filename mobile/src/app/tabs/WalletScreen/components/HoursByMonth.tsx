@@ -1,10 +1,11 @@
 import type { LogSummary } from '@flight-school/domain/flightLog';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Box, outlined, Section } from '../../../../components';
+import { lazyChart } from '../../../../components/ui/lazyChart';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useT } from '../../../../translation/useT';
 
-const MonthBars = lazy(() => import('./MonthBars'));
+const MonthBars = lazyChart(() => import('./MonthBars'));
 
 const HEIGHT = 170;
 const MONTHS_SHOWN = 6;
@@ -33,11 +34,9 @@ export function HoursByMonth({
           overflow="hidden"
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
         >
-          <Suspense>
-            {width > 0 && (
-              <MonthBars months={shown} width={width} height={HEIGHT} />
-            )}
-          </Suspense>
+          {width > 0 && (
+            <MonthBars months={shown} width={width} height={HEIGHT} />
+          )}
         </Box>
       </Box>
     </Section>

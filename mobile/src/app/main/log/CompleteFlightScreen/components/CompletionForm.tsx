@@ -72,7 +72,7 @@ export function CompletionForm({
     },
   });
   const obstacle =
-    (!started && t('log.errors.not_started')) ||
+    (!started && t('booking.errors.not_started')) ||
     (!online && t('log.complete.offline'));
 
   return (

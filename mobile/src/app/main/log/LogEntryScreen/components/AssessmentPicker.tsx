@@ -16,7 +16,10 @@ export function AssessmentPicker({ entry }: { entry: LogEntry }): ReactElement {
   return (
     <Select
       label={t('log.assess')}
-      options={assessmentOptions(t)}
+      options={[
+        ...assessmentOptions(t),
+        { value: null, label: t('log.assessments.none') },
+      ]}
       value={entry.assessment}
       disabled={assess.isPending}
       onChange={assess.fire}
