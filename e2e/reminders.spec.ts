@@ -1,5 +1,5 @@
 import { DAY_MS } from '@flight-school/domain/time';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, goOffline, goOnline, test } from './support';
 
 /** Stands in for the device: it records what it shows, and its time can be moved. */
 async function standInDevice(page, permission) {
@@ -18,7 +18,9 @@ async function standInDevice(page, permission) {
   await page.reload();
 }
 
+/** Offline, as a closed app is: a sync would set the clock back to the server's. */
 async function shownAfter(page, days) {
+  await goOffline(page);
   await page.clock.fastForward(days * DAY_MS);
   return page.evaluate(() => window.shown.map(({ title }) => title));
 }
@@ -90,6 +92,7 @@ test('with permission refused, reminders come to the inbox only', async ({
   ).toBeVisible();
   await expectAccessible(page);
   expect(await shownAfter(page, 8)).toEqual([]);
+  await goOnline(page);
   await page.goto('notifications');
   await expect(page.getByText(/^Medical certificate expires on/)).toBeVisible();
 });

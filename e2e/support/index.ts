@@ -5,7 +5,7 @@ import { startSchool } from '../../server/test/support/school';
 export { expect };
 export { PASSWORD } from '../../server/test/support/school';
 
-const isApi = url => !url.pathname.startsWith('/app/');
+const isApi = url => !/^\/app(\/|$)/.test(url.pathname);
 
 /** Runs in the page once, so that a sign-out or a reload behaves as it would. */
 function keepSession(token) {

@@ -24,3 +24,6 @@ require('react-native').NativeModules.ReactNativeBiometrics = {
   isSensorAvailable: jest.fn(async () => ({ available: false })),
   simplePrompt: jest.fn(),
 };
+
+require('./nativeFiles');
+require('./nativeScheduler');

@@ -41,7 +41,7 @@ async function pickAndCopy(maxBytes: number): Promise<PickOutcome> {
   const path = `${folder()}/${fileName}`;
   await ensureFolder();
   await fs.mv(decodeURI(copy.localUri).replace('file://', ''), path);
-  if (Number((await fs.stat(path)).size) > maxBytes) {
+  if ((await fs.stat(path)).size > maxBytes) {
     await fs.unlink(path);
     return { status: 'tooLarge' };
   }
@@ -65,7 +65,7 @@ const toBase64 = (content: Blob): Promise<string> =>
 async function offerToSave(
   uri: string,
   fileName: string,
-  mimeType?: string,
+  mimeType: string,
 ): Promise<void> {
   try {
     const [{ error }] = await picker.saveDocuments({
@@ -91,10 +91,9 @@ export const files: Files = {
       status: wasCancelled(error) ? 'cancelled' : 'denied',
     })),
 
-  async open(name, content) {
+  async open({ name, mimeType, content }) {
     const path = `${folder()}/${name}`;
     const uri = `file://${encodeURI(path)}`;
-    const mimeType = content.type.split(';')[0] || undefined;
     await ensureFolder();
     await fs.writeFile(path, await toBase64(content), 'base64');
     try {

@@ -13,6 +13,7 @@ import type { PushChannel } from './types';
 const CHANNEL_ID = 'reminders';
 
 let hasAsked = false;
+let hasReadLaunch = false;
 
 async function handle({ type }: Event): Promise<void> {
   if (type === EventType.PRESS || type === EventType.DELIVERED) {
@@ -41,8 +42,10 @@ export const pushChannel: PushChannel = {
 
   onMessage(callback) {
     const stops = [listen(callback), notifee.onForegroundEvent(handle)];
-    // iOS reports the tap that launched the app as an ordinary event.
-    if (Platform.OS === 'android') {
+    // iOS reports the tap that launched the app as an ordinary event. Android
+    // must be asked, and would give the same tap again after the next sign-in.
+    if (Platform.OS === 'android' && !hasReadLaunch) {
+      hasReadLaunch = true;
       notifee
         .getInitialNotification()
         .then(launcher => launcher && relay({ pressed: true }), console.warn);

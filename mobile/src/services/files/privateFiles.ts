@@ -14,12 +14,13 @@ export async function openPrivateFile({
   name,
   ...request
 }: PrivateFile): Promise<void> {
-  const { data } = await client.request<Blob>({
+  const { data, headers } = await client.request<Blob>({
     ...request,
     responseType: 'blob',
     timeout: TRANSFER_TIMEOUT_MS,
   });
-  await files.open(name, data).catch((error: Error) => {
+  const mimeType = String(headers['content-type']).replace(/;.*/, '');
+  await files.open({ name, mimeType, content: data }).catch((error: Error) => {
     throw new ApiError({ code: 'cannot_open', message: error.message });
   });
 }
