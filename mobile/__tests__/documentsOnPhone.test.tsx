@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, press, type } from './support/app';
 import { picker } from './support/nativeFiles';
 import { scheduled } from './support/nativeScheduler';
@@ -36,7 +36,8 @@ test('with file access denied, the document is saved without a file', async () =
   await launchApp(school, student);
   await press(/MED-7/);
   await type('Number', 'MED-8');
-  await press('Attach a file');
+  const attach = await screen.findByRole('button', { name: 'Attach a file' });
+  await act(() => fireEvent.press(attach));
   expect(await screen.findByText(/save the document without it/)).toBeTruthy();
   await press('Save');
   expect(await screen.findByText('Document saved')).toBeTruthy();

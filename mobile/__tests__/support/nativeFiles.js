@@ -18,6 +18,9 @@ Object.assign(require('react-native').NativeModules, {
     addListener() {},
     removeListeners() {},
     getConstants: () => ({ CacheDir: '/cache' }),
+    // blob-util warns at import unless these two exist.
+    fetchBlob() {},
+    fetchBlobForm() {},
     exists: (path, done) => done(disk.has(path)),
     stat: (path, done) => done(null, { size: String(disk.get(path).length) }),
     async mkdir(path) {
