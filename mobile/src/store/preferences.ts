@@ -9,12 +9,22 @@ interface Preferences {
   /** Null follows the phone's language. */
   language: Locale | null;
   theme: ThemeName;
+  biometricEnabled: boolean;
+  biometricOffered: boolean;
 }
 
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: null, theme: 'dark' }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => storage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({
+      language: null,
+      theme: 'dark',
+      biometricEnabled: false,
+      biometricOffered: false,
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    },
+  ),
 );

@@ -6,10 +6,15 @@ interface SessionState {
   token: string | null;
   /** Stays set after a sign-out, so that closing screens can still render. */
   user: User | null;
+  /** Null when the session was resumed. */
+  signedInWith: 'password' | 'code' | null;
+  failedUnlocks: number;
 }
 
 export const useSession = create<SessionState>(() => ({
   status: 'starting',
   token: null,
   user: null,
+  signedInWith: null,
+  failedUnlocks: 0,
 }));

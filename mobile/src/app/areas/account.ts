@@ -1,9 +1,16 @@
+import { AccountWatch } from '../auth/AccountWatch';
 import { SignInScreen } from '../auth/SignInScreen/SignInScreen';
+import { PasswordScreen } from '../main/PasswordScreen/PasswordScreen';
+import { PhoneScreen } from '../main/PhoneScreen/PhoneScreen';
 import { SettingsScreen } from '../main/SettingsScreen/SettingsScreen';
 import type { Area } from './area';
-import { ProfileSync } from '../main/SettingsScreen/components/ProfileSync';
 
-export type AccountParams = { SignIn: undefined; Settings: undefined };
+export type AccountParams = {
+  SignIn: undefined;
+  Settings: undefined;
+  Password: undefined;
+  Phone: undefined;
+};
 
 export const accountArea: Area<AccountParams> = {
   screens: {
@@ -18,6 +25,16 @@ export const accountArea: Area<AccountParams> = {
       path: 'settings',
       title: 'account.settings',
     },
+    Password: {
+      screen: () => PasswordScreen,
+      path: 'settings/password',
+      title: 'account.password.change',
+    },
+    Phone: {
+      screen: () => PhoneScreen,
+      path: 'settings/phone',
+      title: 'account.phone',
+    },
   },
   moreMenu: [
     {
@@ -28,5 +45,5 @@ export const accountArea: Area<AccountParams> = {
       open: navigation => navigation.navigate('Settings'),
     },
   ],
-  whileSignedIn: () => ProfileSync,
+  whileSignedIn: () => AccountWatch,
 };

@@ -1,6 +1,7 @@
 import {
   ACCESSIBLE,
   getGenericPassword,
+  hasGenericPassword,
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
@@ -9,6 +10,7 @@ import type { SecureStore } from './types';
 const service = 'flight-school.session';
 
 export const secureStore: SecureStore = {
+  isFilled: () => hasGenericPassword({ service }),
   async read() {
     const entry = await getGenericPassword({ service });
     return entry ? entry.password : null;

@@ -1,8 +1,10 @@
 import {
   sessionSchema,
-  type PasswordSignIn,
+  type PasswordChange,
   type Session,
+  type SignIn,
 } from '@flight-school/domain/auth';
+import { doneSchema } from '@flight-school/domain/fields';
 import {
   userSchema,
   type User,
@@ -10,8 +12,14 @@ import {
 } from '@flight-school/domain/people';
 import { get, patch, post, type Call } from '../api';
 
-export const signIn = (body: PasswordSignIn): Call<Session> =>
+export const signIn = (body: SignIn): Call<Session> =>
   post('/auth/sign-in', sessionSchema, body);
+
+export const requestCode = (email: string): Call<unknown> =>
+  post('/auth/code', doneSchema, { email });
+
+export const changePassword = (change: PasswordChange): Call<User> =>
+  post('/auth/password', userSchema, change);
 
 export const readProfile = (): Call<User> => get('/me', userSchema);
 

@@ -2,6 +2,7 @@ import type { Session } from '@flight-school/domain/auth';
 import { userSchema, type User } from '@flight-school/domain/people';
 import { secureStore } from '../../platform/secureStore';
 import { storage } from '../../platform/storage';
+import { usePreferences } from '../../store/preferences';
 import { useSession } from '../../store/session';
 import { authHeaders, client, send, watchRefusals } from '../api';
 import { clearCache, refreshReads } from '../queryClient';
@@ -42,7 +43,10 @@ async function closeSession(): Promise<void> {
   await closing;
 }
 
-export async function openSession({ token, user }: Session): Promise<void> {
+export async function openSession(
+  { token, user }: Session,
+  signedInWith: 'password' | 'code',
+): Promise<void> {
   await closing;
   const previous = await storedMember();
   if (previous && previous.id !== user.id) {
@@ -50,7 +54,7 @@ export async function openSession({ token, user }: Session): Promise<void> {
   }
   await secureStore.write(token);
   await rememberUser(user);
-  useSession.setState({ status: 'signedIn', token });
+  useSession.setState({ status: 'signedIn', token, signedInWith });
 }
 
 export async function signOut(): Promise<void> {
@@ -59,16 +63,8 @@ export async function signOut(): Promise<void> {
   await closeSession();
 }
 
-/** Resumes the last session from the device, without waiting for the network. */
-export async function restoreSession(onForget: Cleanup[]): Promise<void> {
-  cleanups = onForget;
-  watchRefusals(status => {
-    if (status === 401) {
-      closeSession();
-    } else if (status === 403) {
-      refreshReads(['/me']);
-    }
-  });
+/** Releases the stored token. Needs the network only if the member is not stored too. */
+export async function resumeSession(): Promise<void> {
   try {
     const [stored, token] = await Promise.all([
       storedMember(),
@@ -82,5 +78,25 @@ export async function restoreSession(onForget: Cleanup[]): Promise<void> {
     useSession.setState({ status: user ? 'signedIn' : 'signedOut' });
   } catch {
     useSession.setState({ status: 'signedOut', token: null });
+  }
+}
+
+export async function restoreSession(onForget: Cleanup[]): Promise<void> {
+  cleanups = onForget;
+  watchRefusals(status => {
+    if (status === 401) {
+      closeSession();
+    } else if (status === 403) {
+      refreshReads(['/me']);
+    }
+  });
+  // A keychain that cannot answer must not become a way round the lock.
+  const locked =
+    usePreferences.getState().biometricEnabled &&
+    (await secureStore.isFilled().catch(() => true));
+  if (locked) {
+    useSession.setState({ status: 'locked' });
+  } else {
+    await resumeSession();
   }
 }

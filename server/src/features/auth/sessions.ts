@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@flight-school/domain/time';
 import { randomBytes } from 'node:crypto';
 import { statement } from '../../db/statement';
 import { digest } from '../../digest';
-import type { Services, Unit } from '../../services';
+import type { Services, Unit, View } from '../../services';
 import { toUser } from '../people/users';
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
@@ -18,11 +18,20 @@ const selectSession = statement((db, { tokenHash }: { tokenHash: string }) =>
     .where('tokenHash', '=', tokenHash),
 );
 
-export async function openSession(unit: Unit, userId: string): Promise<string> {
+export async function openSession(
+  unit: Unit,
+  userId: string,
+  resetUntil: number | null = null,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await unit.db
     .insertInto('sessions')
-    .values({ tokenHash: digest(token), userId, lastUsedAt: unit.now })
+    .values({
+      tokenHash: digest(token),
+      userId,
+      lastUsedAt: unit.now,
+      resetUntil,
+    })
     .execute();
   return token;
 }
@@ -59,8 +68,28 @@ export async function endSession({ db }: Unit, token: string): Promise<void> {
     .execute();
 }
 
-export async function endSessions({ db }: Unit, userId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+export async function mayResetPassword(
+  { db, now }: View,
+  token: string,
+): Promise<boolean> {
+  const session = await db
+    .selectFrom('sessions')
+    .select('resetUntil')
+    .where('tokenHash', '=', digest(token))
+    .executeTakeFirst();
+  return now < (session?.resetUntil ?? 0);
+}
+
+export async function endSessions(
+  { db }: Unit,
+  userId: string,
+  exceptToken = '',
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', digest(exceptToken))
+    .execute();
 }
 
 export async function forgetIdleSessions({ db, now }: Unit): Promise<void> {

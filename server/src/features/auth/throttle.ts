@@ -6,6 +6,9 @@ import type { Unit, View } from '../../services';
 const MAX_FAILURES = 10;
 const WINDOW_MS = 15 * MINUTE_MS;
 
+/** Wrong codes are counted apart, so that a code still serves for a forgotten password. */
+export const codeAttempts = (email: string): string => `code ${email}`;
+
 // Counted by e-mail address, since a whole school shares one IP address.
 export async function refuseWhenThrottled(
   { db, now }: View,
@@ -19,7 +22,7 @@ export async function refuseWhenThrottled(
     .executeTakeFirst();
   if (failures && failures.count >= MAX_FAILURES) {
     throw tooManyRequests(
-      'Too many wrong passwords. Wait 15 minutes, or sign in with a code',
+      'Too many failed attempts. Wait 15 minutes, or ask staff for a code',
     );
   }
 }

@@ -4,12 +4,22 @@ import type { MailRow } from './tables';
 
 export type Letter = Pick<MailRow, 'userId' | 'subject' | 'text' | 'expiresAt'>;
 
-/** Sent once the write commits. Does nothing where the school has no mail server. */
-export async function queueMail(unit: Unit, letter: Letter): Promise<void> {
-  if (unit.settings.SMTP_URL) {
-    await unit.db
-      .insertInto('mail')
-      .values({ ...letter, id: newId(), attempts: 0, dueAt: unit.now })
-      .execute();
+/** Sent once the write commits. Gives its id, or null where the school has no mail server. */
+export async function queueMail(
+  unit: Unit,
+  letter: Letter,
+): Promise<string | null> {
+  if (!unit.settings.SMTP_URL) {
+    return null;
   }
+  const id = newId();
+  await unit.db
+    .insertInto('mail')
+    .values({ ...letter, id, attempts: 0, dueAt: unit.now })
+    .execute();
+  return id;
+}
+
+export async function dropMail({ db }: Unit, id: string): Promise<void> {
+  await db.deleteFrom('mail').where('id', '=', id).execute();
 }

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@flight-school/domain/time';
 import type { Feature } from '../../http/api';
 import { repeatWhileServing } from '../../http/jobs';
 import type { Unit, View } from '../../services';
+import { dropMail } from './queue';
 import type { MailRow } from './tables';
 
 const POLL_MS = 500;
@@ -59,9 +60,7 @@ export const mailSender: Feature = async (api, services) => {
       if (mail) {
         const { id, email, subject, text } = mail;
         await transport.sendMail({ from: MAIL_FROM, to: email, subject, text });
-        await services.write(({ db }) =>
-          db.deleteFrom('mail').where('id', '=', id).execute(),
-        );
+        await services.write(unit => dropMail(unit, id));
       }
     }
   });

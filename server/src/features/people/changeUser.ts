@@ -3,6 +3,7 @@ import type { User, UserChanges } from '@flight-school/domain/people';
 import { toFlag } from '../../db/tables';
 import { brokenRule } from '../../refusal';
 import type { Unit, View } from '../../services';
+import { cancelCodes } from '../auth/codes';
 import { endSessions } from '../auth/sessions';
 import { touchWholeCalendar } from '../booking/calendarVersions';
 import { announceWithdrawal } from '../booking/displacement';
@@ -51,6 +52,9 @@ export async function changeUser(
     .where('id', '=', id)
     .execute();
 
+  if (!after.active || email !== before.email) {
+    await cancelCodes(unit, before.email);
+  }
   if (!after.active) {
     await endSessions(unit, id);
   }

@@ -47,6 +47,18 @@ export async function requireFreeEmail(
   }
 }
 
+export async function savePasswordHash(
+  { db }: Unit,
+  id: string,
+  passwordHash: string,
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('id', '=', id)
+    .execute();
+}
+
 /** Hash the password beforehand: hashing inside a write would hold up all others. */
 export async function createUser(
   unit: Unit,

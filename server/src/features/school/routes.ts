@@ -1,9 +1,11 @@
 import { directorySchema } from '@flight-school/domain/directory';
+import { pageOf } from '@flight-school/domain/fields';
 import {
   schoolChangesSchema,
   schoolSchema,
   schoolSettingsSchema,
 } from '@flight-school/domain/school';
+import { z } from 'zod';
 import type { Feature } from '../../http/api';
 import { invalid } from '../../refusal';
 import { listAircraft } from '../fleet/aircraft';
@@ -44,6 +46,21 @@ export const schoolRoutes: Feature = (api, services) => {
         await saveSchool(db, changed);
         return changed;
       }),
+  );
+
+  // A phone's JavaScript engine cannot list them.
+  api.get(
+    '/staff/time-zones',
+    {
+      schema: {
+        summary: 'The time zones to choose from',
+        response: { 200: pageOf(z.string()) },
+      },
+    },
+    async () => ({
+      items: Intl.supportedValuesOf('timeZone'),
+      nextCursor: null,
+    }),
   );
 
   api.get(

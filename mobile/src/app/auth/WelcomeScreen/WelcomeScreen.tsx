@@ -2,22 +2,26 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, Button, Screen, Text } from '../../../components';
 import { useSchool } from '../../../hooks/useSchool';
+import { useSession } from '../../../store/session';
 import { useT } from '../../../translation/useT';
 import { BrandMark } from '../../navigation/Header';
 import type { ScreenProps } from '../../navigation/params';
 import { DemoSignIns } from './components/DemoSignIns';
+import { UnlockCard } from './components/UnlockCard';
 
 export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement {
   const t = useT();
   const { name, demo } = useSchool();
+  const locked = useSession(state => state.status === 'locked');
   return (
     <Box flex={1} style={{ paddingTop: useSafeAreaInsets().top }}>
       <Screen
         footer={
           <>
             <Button
+              variant={locked ? 'quiet' : 'primary'}
               label={t('account.signIn')}
               onPress={() => navigation.navigate('SignIn')}
             />
@@ -36,6 +40,7 @@ export function WelcomeScreen({
           </Text>
           <Text color="muted">{t('account.welcome.tagline')}</Text>
         </Box>
+        {locked && <UnlockCard />}
         {demo && <DemoSignIns demo={demo} />}
       </Screen>
     </Box>

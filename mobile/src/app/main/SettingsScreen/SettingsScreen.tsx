@@ -1,6 +1,13 @@
 import { localeSchema } from '@flight-school/domain/people';
 import type { ReactElement } from 'react';
-import { Badge, Button, Card, Screen, Segmented } from '../../../components';
+import {
+  Badge,
+  Box,
+  Button,
+  Card,
+  Screen,
+  Segmented,
+} from '../../../components';
 import { useUser } from '../../../hooks/useUser';
 import { signOut } from '../../../services/account/session';
 import { askToConfirm } from '../../../store/confirmation';
@@ -8,10 +15,14 @@ import { usePreferences } from '../../../store/preferences';
 import { useLanguage, useT } from '../../../translation/useT';
 import { areas } from '../../areas';
 import { AreaSlot } from '../../navigation/AreaSlot';
+import type { ScreenProps } from '../../navigation/params';
+import { UnlockSwitch } from './components/UnlockSwitch';
 
 const THEMES = ['dark', 'light'] as const;
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
   const t = useT();
   const user = useUser();
   const language = useLanguage();
@@ -61,6 +72,26 @@ export function SettingsScreen(): ReactElement {
           label: t(`account.themes.${value}`),
         }))}
       />
+      <Box gap="s">
+        <Card
+          icon="phone-outline"
+          tone="blue"
+          title={t('account.phone')}
+          detail={user.phone ?? t('common.none')}
+          onPress={() => navigation.navigate('Phone')}
+        />
+        <Card
+          icon="key-outline"
+          tone="violet"
+          title={t(
+            user.hasPassword
+              ? 'account.password.change'
+              : 'account.password.set',
+          )}
+          onPress={() => navigation.navigate('Password')}
+        />
+        <UnlockSwitch />
+      </Box>
       <AreaSlot name="settingsSection" />
       <Button
         variant="quiet"

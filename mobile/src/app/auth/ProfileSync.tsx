@@ -1,16 +1,16 @@
 import { MINUTE_MS } from '@flight-school/domain/time';
 import { useEffect, useEffectEvent } from 'react';
-import { useRead } from '../../../../hooks/useRead';
-import { useUser } from '../../../../hooks/useUser';
-import { useWrite } from '../../../../hooks/useWrite';
+import { useRead } from '../../hooks/useRead';
+import { useUser } from '../../hooks/useUser';
+import { useWrite } from '../../hooks/useWrite';
 import {
   changeProfile,
   readProfile,
-} from '../../../../services/account/accountService';
-import { rememberUser } from '../../../../services/account/session';
-import { refreshReads } from '../../../../services/queryClient';
-import { useOnline } from '../../../../store/connection';
-import { useLanguage } from '../../../../translation/useT';
+} from '../../services/account/accountService';
+import { rememberUser } from '../../services/account/session';
+import { refreshReads } from '../../services/queryClient';
+import { useOnline } from '../../store/connection';
+import { useLanguage } from '../../translation/useT';
 
 /** Follows changes to the member's role, and tells the server which language to mail in. */
 export function ProfileSync(): null {

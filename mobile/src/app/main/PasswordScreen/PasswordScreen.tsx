@@ -1,0 +1,63 @@
+import { passwordChangeSchema } from '@flight-school/domain/auth';
+import type { ReactElement } from 'react';
+import { Field, FormScreen, Text } from '../../../components';
+import { useForm } from '../../../hooks/useForm';
+import { useUser } from '../../../hooks/useUser';
+import { useWrite } from '../../../hooks/useWrite';
+import { changePassword } from '../../../services/account/accountService';
+import { problemOf } from '../../../services/ApiError';
+import { useSession } from '../../../store/session';
+import { useT } from '../../../translation/useT';
+import { showToast } from '../../../utils/toast';
+import type { ScreenProps } from '../../navigation/params';
+
+export function PasswordScreen({
+  navigation,
+}: ScreenProps<'Password'>): ReactElement {
+  const t = useT();
+  const { hasPassword } = useUser();
+  const byCode = useSession(state => state.signedInWith === 'code');
+  const needsCurrent = hasPassword && !byCode;
+  const change = useWrite(changePassword, { refreshes: ['/me'] });
+
+  const form = useForm({
+    initial: { currentPassword: '', password: '' },
+    schema: passwordChangeSchema,
+    toInput: values => (needsCurrent ? values : { password: values.password }),
+    async onSubmit(input) {
+      await change.run(input).catch(error => {
+        // The time in which a code stands in for the old password has run out.
+        if (problemOf(error)?.code === 'password_needed') {
+          useSession.setState({ signedInWith: null });
+        }
+        throw error;
+      });
+      showToast(t('account.password.saved'), t('account.password.othersEnded'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={needsCurrent ? undefined : t('account.password.set')}
+    >
+      {needsCurrent ? (
+        <Field
+          label={t('account.password.current')}
+          kind="password"
+          {...form.field('currentPassword')}
+        />
+      ) : (
+        <Text variant="note">{t('account.password.setExplanation')}</Text>
+      )}
+      <Field
+        label={t('account.password.new')}
+        hint={t('account.password.hint')}
+        kind="newPassword"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+    </FormScreen>
+  );
+}
