@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import {
   Badge,
   Banner,
+  Box,
   Button,
   Card,
   Dialog,
@@ -22,8 +23,41 @@ import {
 } from '../../../../services/admin/adminService';
 import { askToConfirm } from '../../../../store/confirmation';
 import { useT } from '../../../../translation/useT';
-import type { ScreenProps } from '../../../navigation/params';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/params';
 import { roleLooks } from '../PeopleScreen/roleLooks';
+
+function RecordLinks({ userId }: { userId: string }): ReactElement {
+  const t = useT();
+  const { navigate } = useAppNavigation();
+  return (
+    <Box gap="s">
+      <Card
+        icon="wallet-outline"
+        title={t('admin.people.wallet')}
+        detail={t('admin.people.walletHint')}
+        onPress={() => navigate('MemberWallet', { userId })}
+      />
+      <Card
+        icon="school-outline"
+        tone="violet"
+        title={t('admin.people.training')}
+        onPress={() => navigate('MemberTraining', { userId })}
+      />
+      <Card
+        icon="book-open-outline"
+        tone="teal"
+        title={t('admin.people.log')}
+        onPress={() => navigate('FlightLog', { userId })}
+      />
+      <Card
+        icon="card-account-details-outline"
+        tone="blue"
+        title={t('documents.title')}
+        onPress={() => navigate('MemberDocuments', { userId })}
+      />
+    </Box>
+  );
+}
 
 function CodeButton({ person }: { person: User }): ReactElement {
   const t = useT();
@@ -129,16 +163,7 @@ export function PersonScreen({
               {format.date(person.createdAt)}
             </Fact>
           </Card>
-          {person.role !== 'staff' && (
-            <Card
-              icon="wallet-outline"
-              title={t('admin.people.wallet')}
-              detail={t('admin.people.walletHint')}
-              onPress={() =>
-                navigation.navigate('MemberWallet', { userId: id })
-              }
-            />
-          )}
+          {person.role !== 'staff' && <RecordLinks userId={id} />}
           {person.active && !person.hasPassword && (
             <Banner message={t('admin.people.noPassword')} />
           )}
