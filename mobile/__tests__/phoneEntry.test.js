@@ -20,11 +20,12 @@ beforeAll(() => {
   Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
     value: () => 'a date with no offset',
   });
-  global.RN$Bridgeless = true;
   NativeModules.RNGetRandomValues = {
     getRandomBase64: length => randomBytes(length).toString('base64'),
   };
   require('../index');
+  // Otherwise the library thinks it is in a debugger, and uses Math.random.
+  global.RN$Bridgeless = true;
 });
 
 test('registers the app', () => {
