@@ -18,21 +18,21 @@ import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Spinner } from '../ui/Spinner';
 
-export const documentIcons: Record<DocumentType, IconName> = {
+const documentIcons: Record<DocumentType, IconName> = {
   licence: 'card-account-details-outline',
   rating: 'star-circle-outline',
   medical: 'medical-bag',
   other: 'file-document-outline',
 };
 
-export const expiryTones: Record<ExpiryLevel, Tone> = {
+const expiryTones: Record<ExpiryLevel, Tone> = {
   valid: 'success',
   soon: 'warning',
   urgent: 'orange',
   expired: 'error',
 };
 
-export function ExpiryBadge({
+function ExpiryBadge({
   expiresOn,
 }: Pick<MemberDocument, 'expiresOn'>): ReactElement {
   const t = useT();
@@ -99,7 +99,7 @@ export function DocumentRow({
       caption={number}
       title={title}
       lit={level !== 'valid'}
-      icon={documentIcons[type]}
+      icon={file ? undefined : documentIcons[type]}
       tone={level === 'valid' ? 'neutral' : expiryTones[level]}
       onPress={onPress}
       action={

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { Box, Loaded, Screen, Text } from '../../../components';
+import { Loaded, Row, Screen, Text } from '../../../components';
 import { useBookingList } from '../../../hooks/booking/useBookings';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useNow';
@@ -38,12 +38,17 @@ export function DashboardScreen(): ReactElement {
   // Each part loads for itself, so that none waits for the bookings.
   return (
     <Screen query={{ ...upcoming, data: null, isStale: false }}>
-      <Box>
-        <Text variant="note">{format.longDay(today)}</Text>
+      <Row
+        justifyContent="space-between"
+        alignItems="baseline"
+        flexWrap="wrap"
+        gap="xs"
+      >
         <Text variant="title">
           {t('dashboard.greeting', { name: firstName })}
         </Text>
-      </Box>
+        <Text variant="note">{format.day(today)}</Text>
+      </Row>
       <WeatherCard />
       <Duties />
       <Loaded query={upcoming}>

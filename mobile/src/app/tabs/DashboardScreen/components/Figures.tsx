@@ -8,6 +8,8 @@ import { useT } from '../../../../translation/useT';
 import { openTab, useAppNavigation } from '../../../navigation/params';
 import { Tile } from './Tile';
 
+const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
+
 function HoursTile(): ReactElement {
   const t = useT();
   const format = useFormat();
@@ -24,7 +26,7 @@ function HoursTile(): ReactElement {
         t(
           `dashboard.hours.${wallet.availableMin < 0 ? 'short' : 'available'}`,
           {
-            time: format.duration(Math.abs(wallet.availableMin)),
+            time: unbroken(format.duration(Math.abs(wallet.availableMin))),
           },
         )
       }

@@ -3,6 +3,7 @@ import {
   Box,
   IconTile,
   outlined,
+  Row,
   Tappable,
   Text,
   type IconName,
@@ -29,9 +30,13 @@ export function Tile({
 }: TileProps): ReactElement {
   return (
     <Tappable {...outlined} flex={1} padding="m" gap="s" onPress={onPress}>
-      <IconTile name={icon} tone={tone} size={32} />
+      <Row gap="s">
+        <IconTile name={icon} tone={tone} size={28} />
+        <Text variant="caption" flex={1}>
+          {label}
+        </Text>
+      </Row>
       <Box>
-        <Text variant="caption">{label}</Text>
         <Text variant="heading">{value}</Text>
         {note ? <Text variant="caption">{note}</Text> : null}
       </Box>

@@ -46,6 +46,9 @@ function Report({
             age: format.age(metar.observedAt, now),
           })}
         </Text>
+        {cached && metar.sample && (
+          <Badge label={t('dashboard.weather.sample')} />
+        )}
         {stale && (
           <Badge
             tone="warning"
@@ -65,14 +68,15 @@ export function WeatherCard(): ReactElement {
     useMetar();
   // A retry with nothing cached counts as pending again.
   const noData = isError || (isPending && isFetched);
-  const source = data?.sample ? 'sample' : 'metar';
+  const subject = t('dashboard.weather.title', { station });
+  const source = t(`dashboard.weather.${data?.sample ? 'sample' : 'metar'}`);
 
   return (
     <Card
       icon={noData ? 'weather-cloudy-alert' : 'windsock'}
       tone={noData ? 'warning' : 'blue'}
-      title={t('dashboard.weather.title', { station })}
-      detail={t(`dashboard.weather.${noData ? 'noData' : source}`)}
+      title={noData ? t('dashboard.weather.noData') : subject}
+      detail={noData ? subject : source}
       right={
         noData ? (
           <Button
