@@ -7,7 +7,8 @@ import {
   type CrmConnector,
 } from '../../src/features/crm/connector';
 import { listAll } from '../crm/contract';
-import { aLead, connect, created } from './support/connect';
+import { aLead } from '../crm/rig';
+import { connect, created } from './support/connect';
 import { desk, ODOO_API_KEY, ODOO_URL, setGuard, unique } from './support/desk';
 import { startProxy, type Exchange, type OdooProxy } from './support/proxy';
 import { beginSlowEdit } from './support/slowEdit';

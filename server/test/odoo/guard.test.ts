@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import type { CrmConnector } from '../../src/features/crm/connector';
 import { MAPPINGS } from '../../src/features/crm/odoo/mappings';
-import { aLead, aTask, connect, created } from './support/connect';
+import { aLead } from '../crm/rig';
+import { aTask, connect, created } from './support/connect';
 import { desk, odoo, ODOO_URL, setGuard, unique } from './support/desk';
 import { startProxy, UPDATE, type OdooProxy } from './support/proxy';
 import { beginSlowEdit } from './support/slowEdit';

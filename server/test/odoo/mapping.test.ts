@@ -1,7 +1,8 @@
 import type { Entity } from '@flight-school/domain/crmRecords';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { allIds, listAll } from '../crm/contract';
-import { aLead, aTask, connect, created } from './support/connect';
+import { aLead } from '../crm/rig';
+import { aTask, connect, created } from './support/connect';
 import {
   desk,
   odoo,

@@ -23,16 +23,6 @@ export const connect = (
     pageSizes,
   );
 
-export const aLead = (
-  values: Partial<CrmFields['lead']> = {},
-): CrmFields['lead'] => ({
-  name: 'Jan',
-  contact: '',
-  status: 'new',
-  source: '',
-  ...values,
-});
-
 export const aTask = (
   values: Partial<CrmFields['task']> = {},
 ): CrmFields['task'] => ({
