@@ -103,9 +103,7 @@ async function store(
       continue;
     }
     dossier.confirm(row.crmId, row.values);
-    const create = dossier.openCreate;
-    if (create) {
-      dossier.succeed(create, false);
+    if (dossier.endIfArrived()) {
       dossier.resume(unit.now);
     }
   }

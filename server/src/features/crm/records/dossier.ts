@@ -6,7 +6,7 @@ import {
 } from '@flight-school/domain/crmEdits';
 import type { Entity, SyncState } from '@flight-school/domain/crmRecords';
 import type { Failure } from '@flight-school/domain/crmSync';
-import { looksCleaned, type Values } from './values';
+import { looksCleaned, sameValues, type Values } from './values';
 
 /** `retrying` met a fault and goes on by itself; `refused` waits for a person. */
 const OPEN_STATES = ['pending', 'retrying', 'refused'] as const;
@@ -250,6 +250,18 @@ export class Dossier {
     // A create found by its key may predate the correction that this edit brought.
     const isCorrection = this.edits.some(other => other.carrierId === edit.id);
     this.mark(edit, holdsAll || !isCorrection ? 'synced' : 'conflict');
+  }
+
+  /** Ends the edit whose reply was lost, if the CRM is now seen to hold it, and says whether it did. */
+  endIfArrived(): boolean {
+    const edit = this.openCreate ?? this.active[0];
+    const hasArrived =
+      edit?.op === 'create' ||
+      (edit?.tried && sameValues(edit.changes, this.record.confirmed));
+    if (hasArrived) {
+      this.succeed(edit, false);
+    }
+    return Boolean(hasArrived);
   }
 
   private absorb(edit: StoredEdit, earlier: StoredEdit): void {
