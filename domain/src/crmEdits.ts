@@ -18,6 +18,8 @@ export interface Edit {
   /** What the user saw in the changed fields; empty on a create. */
   base: FieldValues;
   changes: FieldValues;
+  /** False only asks how the edit stands; otherwise sending a failed edit again retries it. */
+  retry?: boolean;
 }
 
 const envelopeSchema = z.object({
@@ -27,6 +29,7 @@ const envelopeSchema = z.object({
   recordId: z.guid(),
   base: z.record(z.string(), z.unknown()).default({}),
   changes: z.record(z.string(), z.unknown()),
+  retry: z.boolean().optional(),
 });
 type Envelope = z.infer<typeof envelopeSchema>;
 

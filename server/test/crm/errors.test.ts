@@ -7,6 +7,7 @@ import {
   aLead,
   creating,
   down,
+  gate,
   loseReply,
   openRig,
   openWithLead,
@@ -194,6 +195,20 @@ onBothEngines('errors', open => {
     call.open();
     await rig.wait();
     expect(await rig.send(edit)).toMatchObject([{ status: 'synced' }]);
+  });
+
+  test('23: a CRM that fails slowly still shows its error on the phone', async () => {
+    const { rig, crm, phone, id } = await openWithLead(open, { waitMs: 0 });
+    const timeout = gate();
+    crm.mishaps.once(['update'], () => timeout.pass().then(down));
+    await phone.edit('lead', id, { name: 'Janek' });
+    await phone.sync();
+    expect(phone.record('lead', id).syncState).toBe('pending');
+
+    timeout.open();
+    await rig.wait();
+    await phone.sync();
+    expect(phone.app.unsent[0].failure.code).toBe('unavailable');
   });
 
   test("23: discard stops the server's retries, even if made offline", async () => {

@@ -11,7 +11,7 @@ import {
   type Transport,
 } from '../../services/crm/crmService';
 import type { CrmData, CrmState, Link } from './crmState';
-import { EditQueue, isUnsent } from './editQueue';
+import { EditQueue, isUnsent, type QueueEntry } from './editQueue';
 import type { KeyValueStorage } from './jsonFolder';
 import { noRecords, RecordCache } from './recordCache';
 import { runSyncRound, type Account } from './syncRound';
@@ -70,10 +70,8 @@ function shownData({ queue, cache }: Account): Partial<CrmData> {
   };
 }
 
-async function retryFailed(queue: EditQueue, recordId: string): Promise<void> {
-  const failed = queue.of(recordId).filter(({ state }) => state === 'error');
-  await queue.mark(failed, { state: 'pending' });
-}
+const failedOf = (queue: EditQueue, recordId: string): QueueEntry[] =>
+  queue.of(recordId).filter(({ state }) => state === 'error');
 
 export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
   const { storage, homeOf, transport, newId, now } = parts;
@@ -140,7 +138,7 @@ export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
     const edit = editSchema.parse({ ...draft, id: newId() });
     await changeQueue(async queue => {
       // The new edit may be what a refused one was waiting for.
-      await retryFailed(queue, edit.recordId);
+      await queue.mark(failedOf(queue, edit.recordId), { state: 'sent' });
       await queue.add(edit, title, now());
     });
   }
@@ -200,7 +198,10 @@ export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
         titleOf({ ...seen, ...fields }),
       ),
 
-    retry: recordId => changeQueue(queue => retryFailed(queue, recordId)),
+    retry: recordId =>
+      changeQueue(queue =>
+        queue.mark(failedOf(queue, recordId), { state: 'queued' }),
+      ),
 
     discard: recordId =>
       changeQueue(queue =>

@@ -3,7 +3,10 @@ import type { Failure } from '@flight-school/domain/crmSync';
 import { JsonFolder, type KeyValueStorage } from './jsonFolder';
 
 export type EntryState =
-  | { state: 'pending' }
+  /** New, or to be retried. */
+  | { state: 'queued' }
+  /** The server has it, and is only asked how it went. */
+  | { state: 'sent' }
   | { state: 'error'; failure: Failure }
   /** Lost to the CRM, and kept as a notice until the user has dealt with it. */
   | { state: 'conflict' }
@@ -19,7 +22,7 @@ export type QueueEntry = EntryState & {
 };
 
 export const isUnsent = ({ state }: QueueEntry): boolean =>
-  state === 'pending' || state === 'error';
+  state === 'queued' || state === 'sent' || state === 'error';
 
 /**
  * One account's edits, a storage key each. An entry is the only copy of its edit,
@@ -58,7 +61,7 @@ export class EditQueue {
   add(edit: Edit, title: string, savedAt: string): Promise<void> {
     this.lastOrder += 1;
     const order = this.lastOrder;
-    return this.put({ edit, order, savedAt, title, state: 'pending' });
+    return this.put({ edit, order, savedAt, title, state: 'queued' });
   }
 
   async mark(entries: QueueEntry[], state: EntryState): Promise<void> {

@@ -1,9 +1,5 @@
 import { MAX_EDITS_PER_REQUEST } from '@flight-school/domain/crmEdits';
-import {
-  isFault,
-  type EditResult,
-  type RecordChange,
-} from '@flight-school/domain/crmSync';
+import type { EditResult, RecordChange } from '@flight-school/domain/crmSync';
 import type { CrmService } from '../../services/crm/crmService';
 import { isUnsent, type EditQueue, type QueueEntry } from './editQueue';
 import type { RecordCache } from './recordCache';
@@ -52,16 +48,22 @@ async function settle(
     const { status, code = 'rejected', message = '' } = result;
     if (status === 'synced') {
       await queue.remove([entry]);
-    } else if (status === 'error') {
-      await queue.mark([entry], { state: status, failure: { code, message } });
-    } else if (status !== entry.state) {
+    } else if (status === 'conflict') {
       await queue.mark([entry], { state: status });
+    } else if (sent.includes(entry)) {
+      // An entry that changed meanwhile was retried, and this answer is older than that.
+      await queue.mark(
+        [entry],
+        status === 'error'
+          ? { state: status, failure: { code, message } }
+          : { state: 'sent' },
+      );
     }
   }
 }
 
 async function push(account: Account): Promise<void> {
-  const { queue, cache, service } = account;
+  const { queue, service } = account;
   // One snapshot, so that an edit made after a discard never overtakes it.
   const entries = queue.entries();
 
@@ -71,23 +73,17 @@ async function push(account: Account): Promise<void> {
     await account.change(() => queue.remove(batch));
   }
 
-  // While the CRM is known to be down, the server's own retries are enough.
-  const { status } = cache.checkpoint;
-  const crmAnswers = !status?.fault && !status?.halt;
-  const due = entries.filter(entry =>
-    entry.state === 'error'
-      ? crmAnswers && isFault(entry.failure.code)
-      : entry.state === 'pending',
-  );
-  for (const batch of batchesOf(due, BATCH_SIZE)) {
-    const results = await service.sendEdits(batch.map(({ edit }) => edit));
+  for (const batch of batchesOf(entries.filter(isUnsent), BATCH_SIZE)) {
+    // If asking retried too, a CRM slower than the server's wait would never show its error.
+    const results = await service.sendEdits(
+      batch.map(({ edit, state }) => ({ ...edit, retry: state === 'queued' })),
+    );
     await account.change(() => settle(account, batch, results));
   }
 }
 
-/** Resolves with whether a failed edit has since moved on, and should be asked about. */
-async function pull(account: Account): Promise<boolean> {
-  const { queue, cache, service } = account;
+async function pull(account: Account): Promise<void> {
+  const { cache, service } = account;
   const changes: RecordChange[] = [];
   let { cursor } = cache.checkpoint;
   let replaceAll = false;
@@ -100,27 +96,12 @@ async function pull(account: Account): Promise<boolean> {
     changes.push(...page.changes);
     ({ cursor, more } = page);
   }
-  if (cursor === cache.checkpoint.cursor) {
-    return false;
+  if (cursor !== cache.checkpoint.cursor) {
+    await account.change(async () => {
+      await cache.apply(changes, replaceAll);
+      await cache.saveCheckpoint({ cursor });
+    });
   }
-
-  const sound = new Set(
-    changes
-      .filter(({ record }) => record?.syncState !== 'error')
-      .map(({ recordId }) => recordId),
-  );
-  let movedOn: QueueEntry[] = [];
-  await account.change(async () => {
-    movedOn = queue
-      .entries()
-      .filter(
-        ({ state, edit }) => state === 'error' && sound.has(edit.recordId),
-      );
-    await queue.mark(movedOn, { state: 'pending' });
-    await cache.apply(changes, replaceAll);
-    await cache.saveCheckpoint({ cursor });
-  });
-  return movedOn.length > 0;
 }
 
 /**
@@ -132,9 +113,7 @@ export async function runSyncRound(
   now: () => string,
 ): Promise<void> {
   await push(account);
-  if (await pull(account)) {
-    await push(account);
-  }
+  await pull(account);
   const status = await account.service.readStatus();
   await account.change(() =>
     account.cache.saveCheckpoint({ status, syncedAt: now() }),

@@ -203,7 +203,7 @@ async function calmDown(rig, phones, reported) {
         if (failure?.code === 'parent_missing') {
           editIds.forEach(id => reported.add(id));
           await phone.app.discard(recordId);
-        } else {
+        } else if (failure) {
           await phone.app.retry(recordId);
         }
       }

@@ -79,7 +79,7 @@ export async function acceptEdits(
     let dossier = dossiers.get(edit.recordId);
     if (known.has(edit.id)) {
       const open = dossier?.edits.find(({ id }) => id === edit.id);
-      if (dossier && open) {
+      if (dossier && open && edit.retry !== false) {
         retry(dossier, open, unit.now);
       }
       return null;

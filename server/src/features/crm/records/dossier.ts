@@ -13,7 +13,9 @@ const OPEN_STATES = ['pending', 'retrying', 'refused'] as const;
 export type EditState =
   (typeof OPEN_STATES)[number] | 'synced' | 'conflict' | 'discarded';
 
-export interface StoredEdit extends Omit<Edit, 'entity' | 'recordId'> {
+type Content = Pick<Edit, 'id' | 'op' | 'base' | 'changes'>;
+
+export interface StoredEdit extends Content {
   /** Null for the server's own edits. */
   authorId: string | null;
   state: EditState;
@@ -113,10 +115,7 @@ export class Dossier {
     return carriers.length > 0 ? 'pending' : 'synced';
   }
 
-  add(
-    edit: Pick<Edit, 'id' | 'op' | 'base' | 'changes'>,
-    authorId: string | null,
-  ): StoredEdit {
+  add(edit: Content, authorId: string | null): StoredEdit {
     const { id, op, base, changes } = edit;
     const stored: StoredEdit = {
       id,
