@@ -1,10 +1,17 @@
 import type { BookingList } from '@flight-school/domain/booking';
+import { useBookingCount } from '../../hooks/booking/useBookings';
+import { BlocksScreen } from '../main/BlocksScreen/BlocksScreen';
+import { BookingDetailScreen } from '../main/BookingDetailScreen/BookingDetailScreen';
+import { MoveBookingScreen } from '../main/BookingFormScreen/MoveBookingScreen';
+import { NewBookingScreen } from '../main/BookingFormScreen/NewBookingScreen';
 import { BookingsScreen } from '../main/BookingsScreen/BookingsScreen';
-import type { Area } from './area';
+import { NewBlockScreen } from '../main/NewBlockScreen/NewBlockScreen';
+import { CalendarScreen } from '../tabs/CalendarScreen/CalendarScreen';
+import type { Area, MenuRow } from './area';
 
 export type CalendarTabParams = { date?: string } | undefined;
 
-export type NewBookingParams = {
+type NewBookingParams = {
   aircraftId?: string;
   instructorId?: string;
   userId?: string;
@@ -24,12 +31,67 @@ export type BookingParams = {
   NewBlock: undefined;
 };
 
+const bookingsRow = {
+  label: 'booking.lists.title',
+  icon: 'calendar-check-outline',
+  tone: 'accent',
+  open: navigation => navigation.navigate('Bookings'),
+} satisfies Partial<MenuRow>;
+
+const blocksRow = {
+  label: 'booking.blocks.title',
+  icon: 'calendar-lock-outline',
+  tone: 'warning',
+  open: navigation => navigation.navigate('Blocks'),
+  useCount: () => useBookingCount('displaced'),
+} satisfies Partial<MenuRow>;
+
 export const bookingArea: Area<BookingParams> = {
+  tabs: { Calendar: () => CalendarScreen },
   screens: {
     Bookings: {
       screen: () => BookingsScreen,
       path: 'bookings',
       title: 'booking.lists.title',
     },
+    NewBooking: {
+      screen: () => NewBookingScreen,
+      path: 'bookings/new',
+      title: 'booking.new',
+    },
+    BookingDetail: {
+      screen: () => BookingDetailScreen,
+      path: 'bookings/:id',
+      title: 'booking.detail.title',
+    },
+    MoveBooking: {
+      screen: () => MoveBookingScreen,
+      path: 'bookings/:id/move',
+      title: 'booking.form.moveTitle',
+    },
+    Blocks: {
+      screen: () => BlocksScreen,
+      path: 'blocks',
+      title: 'booking.blocks.title',
+      roles: ['instructor', 'staff'],
+    },
+    NewBlock: {
+      screen: () => NewBlockScreen,
+      path: 'blocks/new',
+      title: 'booking.blocks.new',
+      roles: ['instructor', 'staff'],
+    },
   },
+  moreMenu: [
+    {
+      ...bookingsRow,
+      group: 'flying',
+      roles: ['student', 'pilot', 'instructor'],
+    },
+    { ...blocksRow, group: 'flying', roles: ['instructor'] },
+  ],
+  staffMenu: [
+    { ...bookingsRow, group: 'operations' },
+    { ...blocksRow, group: 'operations' },
+  ],
 };

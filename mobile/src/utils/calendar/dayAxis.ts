@@ -1,4 +1,5 @@
 import type { OpeningHours } from '@flight-school/domain/bookingTimes';
+import { isDaylight, type Place } from '@flight-school/domain/daylight';
 import {
   clockToMinute,
   instantAt,
@@ -62,4 +63,20 @@ export function axisOf(
     step => step < shown.end && minuteOfDay(step, school.timeZone) % 60 === 0,
   );
   return { ...shown, date, opening, hours };
+}
+
+/** The dark parts of a span, to the nearest step. */
+export function nightsIn(span: Span, place: Place): Span[] {
+  const nights: Span[] = [];
+  for (const start of stepsOf(span).slice(0, -1)) {
+    if (!isDaylight(start + STEP_MS / 2, place)) {
+      const last = nights[nights.length - 1];
+      if (last?.end === start) {
+        last.end += STEP_MS;
+      } else {
+        nights.push({ start, end: start + STEP_MS });
+      }
+    }
+  }
+  return nights;
 }

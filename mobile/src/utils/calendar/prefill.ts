@@ -1,4 +1,5 @@
 import type { Aircraft } from '@flight-school/domain/aircraft';
+import type { BookingDefaults } from '@flight-school/domain/booking';
 import type { OpeningHours } from '@flight-school/domain/bookingTimes';
 import {
   HOUR_MS,
@@ -9,7 +10,24 @@ import {
 import { openingOn, stepsOf } from './dayAxis';
 import { isFree, type Schedule } from './schedule';
 
-export interface Surroundings {
+/** The booking form's values. */
+export interface Draft extends Span {
+  userId: string | null;
+  aircraftId: string | null;
+  instructorId: string | null;
+  exerciseId: string | null;
+}
+
+/** What a tapped cell or a link already settles. */
+interface Wish {
+  userId: string | null;
+  date: string;
+  span?: Span;
+  aircraftId?: string;
+  instructorId?: string;
+}
+
+interface Surroundings {
   schedule: Schedule;
   /** The aircraft in service. */
   fleet: readonly Aircraft[];
@@ -18,7 +36,7 @@ export interface Surroundings {
 }
 
 /** A free aircraft: the member's own of this week, then its type, then any. */
-export function suggestAircraft(
+function suggestAircraft(
   { schedule, fleet }: Surroundings,
   span: Span,
   userId: string | null,
@@ -34,11 +52,20 @@ export function suggestAircraft(
   );
 }
 
+export const suggestInstructor = (
+  schedule: Schedule,
+  span: Span,
+  usual: BookingDefaults | undefined,
+): string | null =>
+  usual?.instructorId && isFree(schedule, usual.instructorId, span)
+    ? usual.instructorId
+    : null;
+
 /**
- * The first hour of `date` with an aircraft and everybody in `wantedIds` free,
+ * The first hour of `date` with an aircraft and all of `wantedIds` free,
  * or failing that any hour. When the day is over, the next day's.
  */
-export function suggestHour(
+function suggestHour(
   around: Surroundings,
   date: string,
   wantedIds: readonly string[],
@@ -61,4 +88,26 @@ export function suggestHour(
     spans[0] ??
     suggestHour(around, shiftDate(date, 1), wantedIds)
   );
+}
+
+/** Fills in around what was asked for, with only what is free. */
+export function prefill(
+  around: Surroundings,
+  wish: Wish,
+  usual: BookingDefaults | undefined,
+): Draft {
+  const { userId } = wish;
+  const teacherId = wish.instructorId ?? usual?.instructorId;
+  const wantedIds = [userId, wish.aircraftId, teacherId].flatMap(
+    id => id ?? [],
+  );
+  const span = wish.span ?? suggestHour(around, wish.date, wantedIds);
+  return {
+    ...span,
+    userId,
+    aircraftId: wish.aircraftId ?? suggestAircraft(around, span, userId),
+    instructorId:
+      wish.instructorId ?? suggestInstructor(around.schedule, span, usual),
+    exerciseId: usual?.exerciseId ?? null,
+  };
 }

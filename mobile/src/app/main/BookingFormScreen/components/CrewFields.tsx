@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { Select } from '../../../../components';
+import { useDirectory } from '../../../../hooks/useDirectory';
+import type { Form } from '../../../../hooks/useForm';
+import { useT } from '../../../../translation/useT';
+import { aircraftName, exerciseName } from '../../../../utils/calendar/names';
+import type { Draft } from '../../../../utils/calendar/prefill';
+
+interface CrewFieldsProps {
+  form: Form<Draft>;
+  isStudent: boolean;
+  usualInstructorId: string | null | undefined;
+  /** Whether the calendar shows this aircraft or person as taken at the draft's time. */
+  isTaken(id: string | null | undefined): boolean;
+}
+
+/** Aircraft, instructor and exercise. What is taken is marked, but the server decides. */
+export function CrewFields({
+  form,
+  isStudent,
+  usualInstructorId,
+  isTaken,
+}: CrewFieldsProps): ReactElement {
+  const t = useT();
+  const directory = useDirectory();
+  const { userId, aircraftId, instructorId } = form.values;
+  const busy = t('booking.form.busy');
+  const markOf = (id: string | null): string | undefined =>
+    isTaken(id) ? busy : undefined;
+
+  const aircraft = form.field('aircraftId');
+  const instructor = form.field('instructorId');
+  const usual = directory.findInstructor(usualInstructorId);
+  const soloHint = [
+    usual &&
+      isTaken(usual.id) &&
+      t('booking.form.usualBusy', { name: usual.name }),
+    t('booking.form.soloHint'),
+  ];
+
+  return (
+    <>
+      <Select
+        {...aircraft}
+        label={t('booking.fields.aircraft')}
+        error={aircraft.error ?? markOf(aircraftId)}
+        valueLabel={directory.findAircraft(aircraftId)?.registration}
+        options={directory.aircraft
+          .filter(({ active }) => active)
+          .map(one => ({
+            value: one.id,
+            label: aircraftName(one),
+            detail: markOf(one.id),
+          }))}
+      />
+      <Select
+        {...instructor}
+        label={t('booking.fields.instructor')}
+        error={instructor.error ?? markOf(instructorId)}
+        hint={
+          isStudent && !instructorId
+            ? soloHint.filter(Boolean).join(' ')
+            : undefined
+        }
+        valueLabel={directory.findInstructor(instructorId)?.name}
+        options={[
+          { value: null, label: t('booking.form.noInstructor') },
+          ...directory.instructors
+            .filter(({ id, active }) => active && id !== userId)
+            .map(({ id, name }) => ({
+              value: id,
+              label: name,
+              detail: markOf(id),
+            })),
+        ]}
+      />
+      {directory.exercises.length > 0 && (isStudent || instructorId) ? (
+        <Select
+          {...form.field('exerciseId')}
+          label={t('booking.fields.exercise')}
+          options={[
+            { value: null, label: t('booking.form.noExercise') },
+            ...directory.exercises.map(exercise => ({
+              value: exercise.id,
+              label: exerciseName(exercise),
+              detail: exercise.phase,
+            })),
+          ]}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import type { Span } from '@flight-school/domain/time';
+import { memo, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { useStyles } from '../../../../styles/useStyles';
+import { clip, type DayAxis } from '../../../../utils/calendar/dayAxis';
+import { cellsIn, gapsIn } from '../../../../utils/calendar/freeTime';
+import type { GridRow } from '../../../../utils/calendar/rows';
+import {
+  entriesOf,
+  type Entry,
+  type Schedule,
+} from '../../../../utils/calendar/schedule';
+import { gridStyles } from '../styles/Grid.styles';
+import { lookOf } from '../styles/looks';
+import type { Wording } from '../useWording';
+import { Bar } from './Bar';
+import { Line } from './RowLabel';
+
+export interface LaneActions {
+  onFree(row: GridRow, offer: Span): void;
+  onTaken(row: GridRow, entry: Entry): void;
+}
+
+interface DayLaneProps extends LaneActions {
+  row: GridRow;
+  schedule: Schedule;
+  axis: DayAxis;
+  place(span: Span): { left: number; width: number };
+  /** The first step that has not passed. */
+  now: number;
+  wording: Wording;
+}
+
+/** Cells are keyed by position, so that another day reuses their views. */
+export const DayLane = memo(
+  ({
+    row,
+    schedule,
+    axis,
+    place,
+    now,
+    wording,
+    onFree,
+    onTaken,
+  }: DayLaneProps): ReactElement => {
+    const styles = useStyles(gridStyles);
+    const entries = entriesOf(schedule, row.id, axis);
+    const free = row.active
+      ? gapsIn(axis.opening, entries, now).flatMap(gap => cellsIn(gap, axis))
+      : [];
+    // A displaced booking lies on top of its block.
+    const bars = [
+      ...entries.filter(entry => entry.kind === 'blocked'),
+      ...entries.filter(entry => entry.kind !== 'blocked'),
+    ];
+
+    return (
+      <>
+        {free.map((cell, index) => (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={wording.free(row, cell)}
+            onPress={() =>
+              onFree(row, { start: cell.start, end: cell.offeredEnd })
+            }
+            style={({ pressed }) => [
+              styles.free,
+              place(cell),
+              pressed && styles.freePressed,
+            ]}
+          >
+            <Line aria-hidden style={styles.plus}>
+              +
+            </Line>
+          </Pressable>
+        ))}
+        {bars.map((entry, index) => {
+          const cutStart = entry.start < axis.start;
+          const cutEnd = entry.end > axis.end;
+          return (
+            <Bar
+              key={index}
+              look={lookOf(entry, now)}
+              cutStart={cutStart}
+              cutEnd={cutEnd}
+              onPress={() => onTaken(row, entry)}
+              {...place(clip(entry, axis))}
+              {...wording.taken(row, entry, cutStart || cutEnd)}
+            />
+          );
+        })}
+      </>
+    );
+  },
+);

@@ -1,0 +1,189 @@
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Animated,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { usePullToRefresh } from '../../../../components/frames/Frame';
+import { useStyles } from '../../../../styles/useStyles';
+import type { GridRow } from '../../../../utils/calendar/rows';
+import { GROUP_HEIGHT, gridStyles, ROW_HEIGHT } from '../styles/Grid.styles';
+import type { Paging } from '../usePaging';
+import { LegendButton } from './Legend';
+import { GroupLabel, RowLabel } from './RowLabel';
+
+/** What the day or the week draws in the grid. */
+export interface Sheet {
+  width: number;
+  header: ReactNode;
+  backdrop: ReactNode;
+  overlay?: ReactNode;
+  renderLane(row: GridRow): ReactNode;
+  /** Where to scroll sideways, unless the user has chosen a place. */
+  startX: number;
+}
+
+interface GridProps {
+  rows: readonly GridRow[];
+  sheet: Sheet;
+  paging: Paging;
+  /** When this changes, the grid returns to the sheet's `startX`. */
+  resetKey: string;
+}
+
+/** Rows are drawn and dropped this many points at a time. */
+const WINDOW_STEP = 3 * ROW_HEIGHT;
+
+function placeRows(rows: readonly GridRow[]): {
+  placed: { row: GridRow; top: number; opensGroup: boolean }[];
+  height: number;
+} {
+  let height = 0;
+  const placed = rows.map((row, index) => {
+    const opensGroup = row.group !== rows[index - 1]?.group;
+    height += ROW_HEIGHT + (opensGroup ? GROUP_HEIGHT : 0);
+    return { row, top: height - ROW_HEIGHT, opensGroup };
+  });
+  return { placed, height };
+}
+
+/** Lanes that scroll both ways under a pinned header and beside pinned labels. */
+export function Grid({
+  rows,
+  sheet,
+  paging,
+  resetKey,
+}: GridProps): ReactElement {
+  const styles = useStyles(gridStyles);
+  const pullToRefresh = usePullToRefresh();
+  const screen = useWindowDimensions();
+  const [windowTop, setWindowTop] = useState(0);
+  const sideways = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { scrolledX } = paging;
+
+  const { onScroll, followScroll } = useMemo(() => {
+    const x = new Animated.Value(0);
+    return {
+      followScroll: { transform: [{ translateX: Animated.multiply(x, -1) }] },
+      onScroll: Animated.event([{ nativeEvent: { contentOffset: { x } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+        listener({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+          scrolledX.current = nativeEvent.contentOffset.x;
+        },
+      }),
+    };
+  }, [scrolledX]);
+
+  const { width, startX } = sheet;
+  const placedAt = useRef({ resetKey, x: 0 });
+  const scrollToStart = (): void => {
+    placedAt.current = { resetKey, x: startX };
+    scrolledX.current = startX;
+    sideways.current?.scrollTo({ x: startX, animated: false });
+  };
+  useLayoutEffect(() => {
+    const last = placedAt.current;
+    const isLeftAlone = Math.abs(scrolledX.current - last.x) < 2;
+    if (last.resetKey !== resetKey || (isLeftAlone && last.x !== startX)) {
+      scrollToStart();
+    }
+  });
+
+  const { placed, height } = useMemo(() => placeRows(rows), [rows]);
+  // The screen's other parts are taller than a step, so its height is margin enough.
+  const shown = placed.filter(
+    ({ top }) =>
+      top >= windowTop - WINDOW_STEP && top < windowTop + screen.height,
+  );
+
+  return (
+    <>
+      <View style={styles.head}>
+        <LegendButton />
+        <View style={styles.window}>
+          <Animated.View
+            style={[styles.fill, styles.across, { width }, followScroll]}
+          >
+            {sheet.header}
+          </Animated.View>
+        </View>
+      </View>
+      <ScrollView
+        contentContainerStyle={styles.across}
+        refreshControl={pullToRefresh}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setWindowTop(Math.floor(contentOffset.y / WINDOW_STEP) * WINDOW_STEP)
+        }
+      >
+        <View style={[styles.labels, { height }]}>
+          {shown.map(({ row, top, opensGroup }) => [
+            opensGroup && (
+              <GroupLabel
+                key={row.group}
+                group={row.group}
+                top={top - GROUP_HEIGHT}
+              />
+            ),
+            <RowLabel key={row.id} row={row} top={top} />,
+          ])}
+        </View>
+        <View style={styles.fill}>
+          <GestureDetector gesture={paging.scroll}>
+            <Animated.ScrollView
+              ref={sideways}
+              horizontal
+              bounces={false}
+              overScrollMode="never"
+              showsHorizontalScrollIndicator={false}
+              scrollEventThrottle={1}
+              onScroll={onScroll}
+              onContentSizeChange={() =>
+                sideways.current?.scrollTo({
+                  x: scrolledX.current,
+                  animated: false,
+                })
+              }
+            >
+              <View style={[styles.lanes, { width, height }]}>
+                {sheet.backdrop}
+                {shown.map(({ row, top, opensGroup }) => [
+                  opensGroup && (
+                    <View
+                      key={row.group}
+                      style={[
+                        styles.row,
+                        styles.group,
+                        { top: top - GROUP_HEIGHT },
+                      ]}
+                    />
+                  ),
+                  <View
+                    key={row.id}
+                    style={[styles.row, styles.across, { top }]}
+                  >
+                    {sheet.renderLane(row)}
+                  </View>,
+                ])}
+                {sheet.overlay}
+              </View>
+            </Animated.ScrollView>
+          </GestureDetector>
+        </View>
+      </ScrollView>
+    </>
+  );
+}

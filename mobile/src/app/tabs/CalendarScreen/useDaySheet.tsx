@@ -1,0 +1,119 @@
+import {
+  ceilToStep,
+  HOUR_MS,
+  overlaps,
+  type Span,
+} from '@flight-school/domain/time';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSchool } from '../../../hooks/useSchool';
+import { useUser } from '../../../hooks/useUser';
+import { useStyles } from '../../../styles/useStyles';
+import { axisOf, clip, nightsIn } from '../../../utils/calendar/dayAxis';
+import { entriesOf, type Schedule } from '../../../utils/calendar/schedule';
+import { DayLane, type LaneActions } from './components/DayLane';
+import type { Sheet } from './components/Grid';
+import { Line } from './components/RowLabel';
+import { gridStyles, MIN_HOUR_WIDTH } from './styles/Grid.styles';
+import { useWording } from './useWording';
+
+export interface SheetSource {
+  date: string;
+  schedule: Schedule;
+  now: number;
+  /** The room beside the labels. */
+  viewWidth: number;
+}
+
+/** One day, with the hours running across. */
+export function useDaySheet(
+  { date, schedule, now, viewWidth }: SheetSource,
+  actions: LaneActions,
+): Sheet {
+  const styles = useStyles(gridStyles);
+  const format = useFormat();
+  const school = useSchool();
+  const me = useUser().id;
+  const wording = useWording();
+
+  const { axis, nights, place } = useMemo(() => {
+    const day = axisOf(date, school, schedule);
+    const perMs = Math.max(
+      MIN_HOUR_WIDTH / HOUR_MS,
+      viewWidth / (day.end - day.start),
+    );
+    return {
+      axis: day,
+      nights: nightsIn(day, school),
+      place: ({ start, end }: Span) => ({
+        left: (start - day.start) * perMs,
+        width: (end - start) * perMs,
+      }),
+    };
+  }, [date, school, schedule, viewWidth]);
+
+  const { width } = place(axis);
+  const leftOf = (instant: number): { left: number } => ({
+    left: place({ start: instant, end: instant }).left,
+  });
+  const isRunning = now >= axis.start && now < axis.end;
+  const firstFlight = entriesOf(schedule, me, axis).find(
+    ({ kind }) => kind === 'own',
+  );
+  const firstLight = nights.find(
+    ({ start, end }) => start === axis.start && end < axis.end,
+  )?.end;
+  const focus = isRunning
+    ? ceilToStep(now)
+    : (firstFlight?.start ?? firstLight ?? axis.start);
+  const focusHour = axis.hours.filter(hour => hour < focus).pop() ?? axis.start;
+
+  return {
+    width,
+    startX: Math.min(leftOf(focusHour).left, width - viewWidth),
+    header: (
+      <>
+        {axis.hours.map((hour, index) => (
+          <View key={index} aria-hidden style={[styles.hour, leftOf(hour)]}>
+            <Line style={styles.detail}>{format.time(hour)}</Line>
+            {nights.some(night =>
+              overlaps(night, { start: hour, end: hour + 1 }),
+            ) && <Icon name="weather-night" size={12} color="muted" />}
+          </View>
+        ))}
+        {isRunning && <View style={[styles.nowDot, leftOf(now)]} />}
+      </>
+    ),
+    backdrop: (
+      <>
+        {nights.map((night, index) => (
+          <View key={index} style={[styles.band, styles.night, place(night)]} />
+        ))}
+        {now > axis.start && (
+          <View
+            style={[
+              styles.band,
+              styles.past,
+              place(clip({ start: axis.start, end: now }, axis)),
+            ]}
+          />
+        )}
+        {axis.hours.map((hour, index) => (
+          <View key={index} style={[styles.band, styles.line, leftOf(hour)]} />
+        ))}
+      </>
+    ),
+    overlay: isRunning && (
+      <View style={[styles.band, styles.now, leftOf(now)]} />
+    ),
+    renderLane: row => (
+      <DayLane
+        {...{ row, schedule, axis, place, wording }}
+        {...actions}
+        now={ceilToStep(now)}
+      />
+    ),
+  };
+}
