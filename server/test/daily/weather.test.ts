@@ -31,6 +31,7 @@ describe('reading a reply', () => {
     ],
     ['reports on one line', `EPBC 030500Z CAVOK= ${REPORT}=`, REPORT],
     ['a date line', `2030/06/03 05:30\n${REPORT}`, REPORT],
+    ['carriage returns alone', `2030/06/03 05:30\r${REPORT}`, REPORT],
     [
       'an object',
       JSON.stringify({

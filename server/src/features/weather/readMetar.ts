@@ -42,7 +42,7 @@ const candidatesInJson = (body: string): Candidate[] =>
 function candidatesInText(body: string): Candidate[] {
   let seenAt: number | undefined;
   // An indented line continues the report above it.
-  return body.split(/=|\n(?=\S)/).map(part => {
+  return body.split(/=|[\r\n](?=\S)/).map(part => {
     const text = part.trim();
     if (DATE_LINE.test(text)) {
       seenAt = Date.parse(text.replace(DATE_LINE, '$1-$2-$3T$4Z')) || undefined;
