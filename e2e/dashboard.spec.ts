@@ -3,7 +3,6 @@ import { startWeatherSource } from '../server/test/support/weatherSource';
 import { test as base, expect, expectAccessible, goOffline } from './support';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern
   async source({}, use) {
     const source = await startWeatherSource();
     await use(source);

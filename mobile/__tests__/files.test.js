@@ -1,3 +1,4 @@
+const { Buffer, btoa } = require('node:buffer');
 const { Platform } = require('react-native');
 const { files } = require('../src/platform/files');
 const { disk, picker, viewer } = require('./support/nativeFiles');

@@ -1,4 +1,4 @@
-/* eslint-env jest */
+/* eslint-env jest, node */
 // The native halves of the picker, the viewer and blob-util, over a disk in memory.
 
 /** Path to a Buffer, or to null for a folder. */
