@@ -20,7 +20,6 @@ export function MemberTrainingScreen({
               grow
               compact
               variant="quiet"
-              icon="notebook-outline"
               label={t('log.title')}
               onPress={() => navigation.navigate('FlightLog', params)}
             />
@@ -28,7 +27,6 @@ export function MemberTrainingScreen({
               grow
               compact
               variant="quiet"
-              icon="wallet-outline"
               label={t('common.tabs.Wallet')}
               onPress={() => navigation.navigate('MemberWallet', params)}
             />

@@ -16,17 +16,14 @@ export function EntryHeading({
 }: EntryHeadingProps): ReactElement {
   const format = useFormat();
   const aircraft = useDirectory().findAircraft(entry.aircraftId);
+  const flownIn = aircraft
+    ? `${aircraft.registration} · ${aircraft.type}`
+    : entry.aircraftText;
   return (
     <Card
       icon="airplane"
       title={entry.userName}
-      detail={[
-        format.date(entry.date),
-        aircraft?.registration ?? entry.aircraftText,
-        aircraft?.type,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={`${format.date(entry.date)}\n${flownIn ?? ''}`.trim()}
     >
       {children}
     </Card>

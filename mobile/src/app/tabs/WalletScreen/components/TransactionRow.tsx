@@ -46,7 +46,7 @@ export function TransactionRow({
       {...LOOKS[kind]}
       caption={`${format.date(at)}, ${format.time(at)}`}
       title={t(`wallet.row.titles.${kind}`, { paidMin: -deltaMin })}
-      detail={[note, explanation].filter(Boolean).join(' · ')}
+      detail={explanation}
       right={
         !isSettlement && (
           <Text variant="smallLabel" color={deltaMin > 0 ? 'success' : 'text'}>
@@ -59,6 +59,12 @@ export function TransactionRow({
           ? () => navigation.navigate('LogEntry', { id: entryId })
           : undefined
       }
-    />
+    >
+      {note && (
+        <Text variant="small" flexShrink={1}>
+          {note}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -98,7 +98,7 @@ export function CompletionForm({
         title={booking.userName}
         detail={[format.span(booking), aircraft?.registration]
           .filter(Boolean)
-          .join(' · ')}
+          .join('\n')}
       />
       <TimeFields form={form} soloOnly={isHire(booking)} />
       {!isHire(booking) && <LessonFields form={form} offersTick />}
