@@ -146,6 +146,27 @@ onBothEngines('the sync API', open => {
     expect(await rig.records('task')).toMatchObject([{ id, projectId }]);
   });
 
+  test('a record that the first connection cannot send stays, without a discarded correction', async () => {
+    const rig = await openRig(open, { crm: null });
+    const phone = await rig.addPhone();
+    const task = { title: 'Old', assigneeId: phone.person.id };
+    const id = await phone.app.create('task', task);
+    await phone.sync();
+    const crm = Object.assign(new StandInCrm(), { userEmails: new Set() });
+    rig.restartServer(crm);
+    await rig.poll();
+    await rig.wait();
+    await phone.edit('task', id, { title: 'Given up' });
+    await phone.sync();
+    await phone.app.discard(id);
+    await phone.sync();
+
+    crm.userEmails = null;
+    await rig.poll();
+    await rig.wait();
+    expect(crm.all('task')).toMatchObject([{ title: 'Old' }]);
+  });
+
   test('an intro request joins the open lead with its contact, or starts one', async () => {
     const rig = await openRig(open);
     const { write, view } = rig.school.services;

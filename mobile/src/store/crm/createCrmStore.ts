@@ -64,7 +64,10 @@ function shownData({ queue, cache }: Account): Partial<CrmData> {
   return {
     records: overlay(cache.records, entries),
     unsent: unsentChanges(entries),
-    notices: conflictNotices(entries, cache.records),
+    // Before the records have loaded, each would seem deleted.
+    notices: cache.checkpoint.cursor
+      ? conflictNotices(entries, cache.records)
+      : [],
     status: cache.checkpoint.status,
     syncedAt: cache.checkpoint.syncedAt,
   };
@@ -216,7 +219,9 @@ export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
       if (!theirs) {
         throw new Error('A record deleted in the CRM is never recreated');
       }
-      await saveDifference({ entity, recordId }, theirs, mine, title);
+      const unsent = get().unsent.find(change => change.recordId === recordId);
+      const seen = { ...theirs, ...unsent?.mine };
+      await saveDifference({ entity, recordId }, seen, mine, title);
       await get().dismiss(notice);
     },
 

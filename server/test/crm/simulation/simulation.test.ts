@@ -98,6 +98,5 @@ test.each(Array.from({ length: SEEDS }, (_, index) => index + 1))(
 );
 
 test('the seeds met writes, notices, and lost and repeated messages', () => {
-  console.log(totals);
   expect(Math.min(...Object.values(totals))).toBeGreaterThan(SEEDS);
 });

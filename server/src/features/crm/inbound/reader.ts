@@ -1,7 +1,7 @@
 import { entitySchema, type Entity } from '@flight-school/domain/crmRecords';
 import type { Failure } from '@flight-school/domain/crmSync';
 import { HOUR_MS, MINUTE_MS } from '@flight-school/domain/time';
-import type { Services, Unit } from '../../../services';
+import type { Services, Unit, View } from '../../../services';
 import { CrmFault, CrmRefusal } from '../connector';
 import type { CrmLink } from '../link';
 import { hurryOutbox, queueUnsentRecords } from '../outbox/backlog';
@@ -28,20 +28,27 @@ interface Pass {
   refusal: Failure | null;
 }
 
-/** Takes the turn to poll, so that of several processes only one does. */
-async function claimTurn(unit: Unit): Promise<Depth | null> {
-  const { polledAt, sweptAt, comparedAt } = await readConnection(unit.db);
+async function depthDue({ db, now, settings }: View): Promise<Depth | null> {
+  const { polledAt, sweptAt, comparedAt } = await readConnection(db);
   // A clock that was put back makes things due, rather than holding them off.
   const isOver = (since: number, ms: number): boolean =>
-    Math.abs(unit.now - since) >= ms;
-  if (!isOver(polledAt, unit.settings.CRM_POLL_SECONDS * 1000)) {
+    Math.abs(now - since) >= ms;
+  if (!isOver(polledAt, settings.CRM_POLL_SECONDS * 1000)) {
     return null;
   }
-  await changeConnection(unit, { polledAt: unit.now });
   if (isOver(comparedAt, COMPARE_EVERY_MS)) {
     return 'everything';
   }
   return isOver(sweptAt, SWEEP_EVERY_MS) ? 'ids' : 'changes';
+}
+
+/** Takes the turn to poll, so that of several processes only one does. */
+async function claimTurn(unit: Unit): Promise<Depth | null> {
+  const depth = await depthDue(unit);
+  if (depth) {
+    await changeConnection(unit, { polledAt: unit.now });
+  }
+  return depth;
 }
 
 /** Brings the CRM's changes here. */
@@ -55,7 +62,8 @@ export class CrmReader {
   ) {}
 
   async pollIfDue(): Promise<void> {
-    const depth = await this.services.write(claimTurn);
+    const { view, write } = this.services;
+    const depth = (await depthDue(await view())) && (await write(claimTurn));
     if (depth) {
       await this.poll(depth);
     }

@@ -1,10 +1,32 @@
 import { isFault } from '@flight-school/domain/crmSync';
 import type { Unit } from '../../../services';
-import { isOpenEdit } from '../records/dossier';
+import type { Dossier } from '../records/dossier';
 import { loadDossiers, saveDossiers } from '../records/dossierStore';
-import { changeConnection } from '../state';
+import { changeConnection, readConnection } from '../state';
+import { hurryOutbox } from './backlog';
 import { backOff } from './claim';
 import type { Job, Outcome } from './delivery';
+
+function applyAnswer(dossier: Dossier, editId: string, outcome: Outcome): void {
+  // Missing if it was discarded meanwhile. What the CRM holds is worth keeping even so.
+  const edit = dossier.edits.find(({ id }) => id === editId);
+  if (outcome.kind === 'gone') {
+    dossier.remove();
+  } else if (outcome.kind === 'failed') {
+    if (edit) {
+      dossier.mark(edit, 'refused', outcome.failure);
+    }
+  } else {
+    dossier.confirm(outcome.crmId, outcome.values);
+    if (!edit) {
+      dossier.endIfArrived();
+    } else if (outcome.kind === 'lost') {
+      dossier.mark(edit, 'conflict');
+    } else {
+      dossier.succeed(edit, outcome.kind === 'written');
+    }
+  }
+}
 
 /** Stores a job's outcome, unless another worker has taken the record over. */
 export async function settleJob(
@@ -26,24 +48,18 @@ export async function settleJob(
     return saveDossiers(unit, [dossier]);
   }
 
-  // Missing if it was discarded meanwhile. What the CRM holds is worth keeping even so.
-  const edit = dossier.edits.find(
-    open => open.id === job.editId && isOpenEdit(open),
-  );
-  if (outcome.kind === 'gone') {
-    dossier.remove();
-  } else if (outcome.kind !== 'failed') {
-    dossier.confirm(outcome.crmId, outcome.values);
-  }
-  if (edit && outcome.kind === 'failed') {
-    dossier.mark(edit, 'refused', outcome.failure);
-  } else if (edit && (outcome.kind === 'lost' || outcome.kind === 'gone')) {
-    dossier.mark(edit, 'conflict');
-  } else if (edit) {
-    dossier.succeed(edit, outcome.kind === 'written');
-  }
+  applyAnswer(dossier, job.editId, outcome);
   dossier.schedule.faults = 0;
   dossier.resume(unit.now);
   await saveDossiers(unit, [dossier]);
-  await changeConnection(unit, { lastAnswerAt: unit.now, fault: null });
+
+  const { fault } = await readConnection(unit.db);
+  const isBack = fault !== null && isFault(fault.code);
+  await changeConnection(unit, {
+    lastAnswerAt: unit.now,
+    fault: isBack ? null : fault,
+  });
+  if (isBack) {
+    await hurryOutbox(unit);
+  }
 }

@@ -178,12 +178,9 @@ export class Dossier {
 
   discard(edit: StoredEdit): void {
     const carrier = this.edits.find(({ id }) => id === edit.carrierId) ?? edit;
-    // A record from before the CRM was connected still has to get there.
-    if (carrier.op === 'create' && this.record.confirmed) {
-      return;
-    }
     this.mark(carrier, 'discarded');
-    if (carrier.op === 'create') {
+    // A record from before the CRM was connected stays, and a poll queues it afresh.
+    if (carrier.op === 'create' && !this.record.confirmed) {
       this.remove();
     }
   }
