@@ -164,6 +164,20 @@ describe.skipIf(!ODOO_URL)('the Odoo connector in trouble', () => {
     expect(proxy.calls).toEqual(['crm.lead/web_search_read']);
   });
 
+  it('lists projects and tasks in calls that do not grow with their number', async () => {
+    for (const name of ['One', 'Two', 'Three']) {
+      const project = await desk.add('project.project', { name });
+      await desk.add('project.task', { name, project_id: project });
+    }
+    await listAll(crm, 'project');
+    await listAll(crm, 'task');
+    const lookups = proxy.calls.filter(
+      call => call === 'project.project/get_external_id',
+    );
+    // One for the page, and one for the catch-all, which no page has.
+    expect(lookups.length).toBeLessThanOrEqual(2);
+  });
+
   it('never creates while it cannot tell whether it already has', async () => {
     proxy.next(/check_object_reference/, exchange =>
       exchange.reply(500, 'Oops'),

@@ -6,7 +6,13 @@ import type { Domain } from './client';
 import { keyInName } from './externalIds';
 import { MAPPINGS } from './mappings';
 import type { Mapping } from './mappings/mapping';
-import { fromStamp, rawRowSchema, toStamp, type RawRow } from './rows';
+import {
+  fromStamp,
+  rawRowSchema,
+  reference,
+  toStamp,
+  type RawRow,
+} from './rows';
 import type { Session } from './session';
 
 /**
@@ -41,17 +47,19 @@ interface Cursor {
 }
 
 const pageSchema = z.object({
-  records: z.array(rawRowSchema.extend({ write_date: z.string() })),
+  records: z.array(
+    rawRowSchema.extend({ write_date: z.string(), create_uid: reference }),
+  ),
 });
 
 async function toListed<E extends Entity>(
   session: Session,
   entity: E,
   raws: RawRow[],
+  idsToName: number[],
 ): Promise<ListedRow<E>[]> {
   const mapping: Mapping<E> = MAPPINGS[entity];
-  const ids = entity === 'invoice' ? [] : raws.map(({ id }) => id);
-  const names = await session.externalIds.namesOf(mapping.model, ids);
+  const names = await session.externalIds.namesOf(mapping.model, idsToName);
   const rows: ListedRow<E>[] = [];
   for (const raw of raws) {
     session.lastSeen.set(`${mapping.model} ${raw.id}`, raw);
@@ -86,7 +94,7 @@ export async function listChanges<E extends Entity>(
     'web_search_read',
     {
       domain: [...wanted, ['id', '>', from.afterId]],
-      specification: { ...specification, write_date: {} },
+      specification: { ...specification, write_date: {}, create_uid: {} },
       order: 'id',
       limit,
       count_limit: 1,
@@ -95,10 +103,20 @@ export async function listChanges<E extends Entity>(
   );
 
   let seenUntil = from.seenUntil ?? from.since ?? 0;
-  const raws = answer.records.map(({ write_date: stamp, ...raw }) => {
+  const raws: RawRow[] = [];
+  // Only a row that the sync user made can carry our key. Any project may be the catch-all.
+  const idsToName: number[] = [];
+  for (const {
+    write_date: stamp,
+    create_uid: maker,
+    ...raw
+  } of answer.records) {
     seenUntil = Math.max(seenUntil, fromStamp(stamp) + STAMP_STEP_MS);
-    return raw;
-  });
+    raws.push(raw);
+    if (maker === session.userId || entity === 'project') {
+      idsToName.push(raw.id);
+    }
+  }
   const startedAt = from.startedAt ?? sentAt;
   const more = raws.length === limit;
   // The reply's date may come from a proxy whose clock is ahead, so never pass the stamps we saw.
@@ -106,7 +124,7 @@ export async function listChanges<E extends Entity>(
     ? { since: from.since, afterId: raws.at(-1)!.id, startedAt, seenUntil }
     : { since: Math.min(startedAt - OVERLAP_MS, seenUntil), afterId: 0 };
   return {
-    rows: await toListed(session, entity, raws),
+    rows: await toListed(session, entity, raws, idsToName),
     cursor: JSON.stringify(next),
     more,
   };

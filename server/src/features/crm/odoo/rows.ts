@@ -24,7 +24,7 @@ const rowOf = <S extends Shape>(shape: S): z.ZodType<Row<S>> =>
   z.object({ id: z.number(), ...shape }) as z.ZodType as z.ZodType<Row<S>>;
 
 const orNull = <T>(schema: z.ZodType<T>): z.ZodType<T | null> =>
-  z.union([schema, z.literal(false).transform(() => null)]);
+  z.preprocess(value => (value === false ? null : value), schema.nullable());
 
 export const text = orNull(z.string()).transform(value => value ?? '');
 export const flag = z.boolean();

@@ -42,6 +42,9 @@ export class Session implements Toolkit {
     max: MAX_REMEMBERED_ROWS,
   });
 
+  /** The sync user's, once `installation` has resolved. */
+  userId: number | undefined;
+
   private known: Installation | undefined;
   private inspection: Promise<Installation> | undefined;
 
@@ -96,6 +99,7 @@ export class Session implements Toolkit {
       ...PIPELINES.map(pipeline => checkStages(client, stages, pipeline)),
     ]);
     client.language = user.lang;
+    this.userId = user.uid;
     const [problem] = reports.flatMap(report => report.problems);
     if (problem) {
       throw new CrmFault(
