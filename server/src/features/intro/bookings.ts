@@ -1,0 +1,68 @@
+import {
+  INTRO_HOLD_MS,
+  isLiveIntro,
+  type IntroBooking,
+} from '@flight-school/domain/intro';
+import { dateIn, toIso, toIsoSpan } from '@flight-school/domain/time';
+import { found, wrongStatus } from '../../refusal';
+import type { Unit, View } from '../../services';
+import { releaseReservation } from '../booking/reservations';
+import type { IntroBookingRow } from './tables';
+
+export const isHeld = (row: IntroBookingRow, now: number): boolean =>
+  row.status === 'requested' && row.createdAt + INTRO_HOLD_MS > now;
+
+export function toIntroBooking(view: View, row: IntroBookingRow): IntroBooking {
+  const { id, refCode, name, contact, weightKg, status, cancelledBy } = row;
+  return {
+    ...{ id, refCode, name, contact, weightKg, status, cancelledBy },
+    ...toIsoSpan(row),
+    date: dateIn(row.start, view.school.timeZone),
+    heldUntil: isHeld(row, view.now)
+      ? toIso(row.createdAt + INTRO_HOLD_MS)
+      : null,
+  };
+}
+
+export function findIntro(
+  { db }: View,
+  key: 'id' | 'refCode',
+  value: string,
+): Promise<IntroBookingRow | undefined> {
+  return db
+    .selectFrom('introBookings')
+    .selectAll()
+    .where(key, '=', value)
+    .executeTakeFirst();
+}
+
+export const getIntro = async (
+  view: View,
+  id: string,
+): Promise<IntroBookingRow> =>
+  found(await findIntro(view, 'id', id), 'introductory flight');
+
+export async function changeIntro(
+  { db }: Unit,
+  row: IntroBookingRow,
+  changes: Partial<IntroBookingRow>,
+): Promise<IntroBookingRow> {
+  await db
+    .updateTable('introBookings')
+    .set(changes)
+    .where('id', '=', row.id)
+    .execute();
+  return { ...row, ...changes };
+}
+
+export async function cancelIntro(
+  unit: Unit,
+  row: IntroBookingRow,
+  cancelledBy: 'guest' | 'staff',
+): Promise<IntroBookingRow> {
+  if (!isLiveIntro(row.status)) {
+    throw wrongStatus(`This flight is already ${row.status}`);
+  }
+  await releaseReservation(unit, row.id);
+  return changeIntro(unit, row, { status: 'cancelled', cancelledBy });
+}
