@@ -258,7 +258,10 @@ onBothEngines('reading the CRM', open => {
       Array.from({ length: added }, () => rig.crm.add('lead', aLead()));
       await rig.poll();
       let calls = 0;
-      rig.crm.mishaps.always = perform => (++calls, perform());
+      rig.crm.mishaps.always = perform => {
+        calls += 1;
+        return perform();
+      };
       await rig.poll();
       counts.push(calls);
     }

@@ -142,7 +142,14 @@ export function gate() {
   let arrive;
   const opened = new Promise(resolve => (open = resolve));
   const reached = new Promise(resolve => (arrive = resolve));
-  return { open, reached, pass: () => (arrive(), opened) };
+  return {
+    open,
+    reached,
+    pass() {
+      arrive();
+      return opened;
+    },
+  };
 }
 
 /** Holds the next such call before its effect, or with `after` between its effect and its reply. */

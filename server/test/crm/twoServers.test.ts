@@ -18,7 +18,10 @@ async function startServer(school, crm) {
     },
   });
   const ended = once(child, 'exit');
-  const kill = () => (child.kill('SIGKILL'), ended);
+  const kill = async () => {
+    child.kill('SIGKILL');
+    await ended;
+  };
   onTestFinished(kill);
   const [{ origin }] = await once(child, 'message');
   const server = { kill, writes: 0, ...httpClient(origin, school.staff.token) };
