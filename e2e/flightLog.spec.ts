@@ -64,12 +64,12 @@ test("an instructor files an own student's unbooked flight and assesses it later
   await expect(shown(page, 'No flights yet')).toBeVisible();
   await button(page, 'File an unbooked flight').click();
   await pick(page, 'Aircraft', aircraft.registration);
-  await pick(page, 'Exercise', '10a Slow flight');
+  await pick(page, 'Exercise', '10a. Slow flight');
   await fillTime(page, 'Dual', 35);
   await expectAccessible(page);
   await button(page, 'Save').click();
 
-  await button(page, /^3 Jun.*10a Slow flight/).click();
+  await button(page, /^3 Jun.*10a\. Slow flight/).click();
   await pick(page, 'Assess this flight', /^Satisfactory/);
   await expect(fact(page, 'Assessed by')).toContainText(instructor.name);
   expect(await balance()).toBe(565);

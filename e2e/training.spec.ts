@@ -24,7 +24,7 @@ test('an instructor ticks off an exercise, and the student sees the time fall', 
 
   const phone = await openApp(student, 'training');
   await expect(fact(phone, 'Time remaining')).toContainText('1 h 40 min');
-  await expect(fact(phone, 'Next')).toContainText('10a Slow flight');
+  await expect(fact(phone, 'Next')).toContainText('10a. Slow flight');
   await expect(shown(phone, '66%')).toBeVisible();
   await expect(shown(phone, 'Milestone')).toBeVisible();
   await expect(button(phone, /Tick off/)).toHaveCount(0);

@@ -125,6 +125,6 @@ test('the wallet and log are readable offline after a restart, with their age', 
   await page.goto('log');
   await expect(fact(page, 'Dual')).toContainText('0:50');
   await expect(shown(page, 'Offline. Updated 3 hours ago')).toBeVisible();
-  await button(page, /9 Turns/).click();
+  await button(page, '9. Turns').click();
   await expect(shown(page, 'Smooth turns')).toBeVisible();
 });

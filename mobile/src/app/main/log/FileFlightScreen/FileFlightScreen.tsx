@@ -17,6 +17,7 @@ import { useToday } from '../../../../hooks/useNow';
 import { useWrite } from '../../../../hooks/useWrite';
 import { fileUnbookedFlight } from '../../../../services/log/logService';
 import { useT } from '../../../../translation/useT';
+import { aircraftName } from '../../../../utils/calendar/names';
 import { showToast } from '../../../../utils/toast';
 import type { ScreenProps } from '../../../navigation/params';
 import {
@@ -70,11 +71,7 @@ export function FileFlightScreen({
         label={t('log.aircraft')}
         options={aircraft
           .filter(({ active }) => active)
-          .map(({ id, registration, type }) => ({
-            value: id,
-            label: registration,
-            detail: type,
-          }))}
+          .map(craft => ({ value: craft.id, label: aircraftName(craft) }))}
         {...form.field('aircraftId')}
       />
       <DateField label={t('log.date')} max={today} {...form.field('date')} />

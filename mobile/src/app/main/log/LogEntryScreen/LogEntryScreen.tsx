@@ -10,6 +10,7 @@ import {
 import { useDirectory } from '../../../../hooks/useDirectory';
 import { useLogEntry } from '../../../../hooks/useLogEntry';
 import { useT } from '../../../../translation/useT';
+import { exerciseName } from '../../../../utils/calendar/names';
 import type { ScreenProps } from '../../../navigation/params';
 import { AssessmentBadge } from '../components/assessments';
 import { EntryHeading } from '../components/EntryHeading';
@@ -40,7 +41,7 @@ export function LogEntryScreen({
             )}
             <EntryHeading entry={entry}>
               <Fact label={t('log.exercise')}>
-                {exercise && `${exercise.code} ${exercise.title}`}
+                {exercise && exerciseName(exercise)}
               </Fact>
               <Fact label={t('log.assessment')}>
                 {assessment && <AssessmentBadge assessment={assessment} />}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card } from '../../../../components';
 import { useDirectory } from '../../../../hooks/useDirectory';
 import { useFormat } from '../../../../hooks/useFormat';
+import { aircraftName } from '../../../../utils/calendar/names';
 
 interface EntryHeadingProps {
   entry: LogEntryDetail;
@@ -16,9 +17,7 @@ export function EntryHeading({
 }: EntryHeadingProps): ReactElement {
   const format = useFormat();
   const aircraft = useDirectory().findAircraft(entry.aircraftId);
-  const flownIn = aircraft
-    ? `${aircraft.registration} · ${aircraft.type}`
-    : entry.aircraftText;
+  const flownIn = aircraft ? aircraftName(aircraft) : entry.aircraftText;
   return (
     <Card
       icon="airplane"

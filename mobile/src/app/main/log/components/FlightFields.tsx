@@ -12,6 +12,7 @@ import {
 import { useDirectory } from '../../../../hooks/useDirectory';
 import type { Form } from '../../../../hooks/useForm';
 import { useT } from '../../../../translation/useT';
+import { exerciseName } from '../../../../utils/calendar/names';
 import { assessmentOptions } from './assessments';
 import type { FlightValues, LessonValues } from './flightForm';
 
@@ -64,10 +65,10 @@ export function LessonFields({
         label={t('log.exercise')}
         options={[
           { value: null, label: t('common.none') },
-          ...exercises.map(({ id, code, title, phase }) => ({
-            value: id,
-            label: `${code} ${title}`,
-            detail: phase,
+          ...exercises.map(exercise => ({
+            value: exercise.id,
+            label: exerciseName(exercise),
+            detail: exercise.phase,
           })),
         ]}
         value={exerciseId}

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Badge, ListRow, type IconName } from '../../../../components';
 import type { Tone } from '../../../../styles/palette';
 import { useT } from '../../../../translation/useT';
+import { exerciseName } from '../../../../utils/calendar/names';
 import { AssessmentBadge } from '../../../main/log/components/assessments';
 
 const LOOKS: Record<ExerciseStatus, { icon: IconName; tone: Tone }> = {
@@ -32,7 +33,7 @@ export function ExerciseRow({
       {...(action ? { action } : LOOKS[status])}
       lit={isNext}
       caption={t(`training.statuses.${status}`, { completedAt })}
-      title={`${exercise.code} ${exercise.title}`}
+      title={exerciseName(exercise)}
       detail={t(loggedMin > 0 ? 'training.logged' : 'training.planned', {
         loggedMin,
         requiredMinutes,

@@ -5,6 +5,7 @@ import { Box, Card, Fact, Row, Text } from '../../../../components';
 import { lazyChart } from '../../../../components/ui/lazyChart';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useT } from '../../../../translation/useT';
+import { exerciseName } from '../../../../utils/calendar/names';
 
 const HoursRing = lazyChart(() => import('./HoursRing'));
 
@@ -41,7 +42,7 @@ export function ProgressCard({
       </Row>
       <Box gap="s" paddingTop="m" borderTopWidth={1} borderColor="border">
         <Fact label={t('training.next')}>
-          {next ? `${next.code} ${next.title}` : t('training.allDone')}
+          {next ? exerciseName(next) : t('training.allDone')}
         </Fact>
         <Fact label={t('training.exercisesLeft')}>
           {training.exercisesLeft}

@@ -4,6 +4,7 @@ import { Badge, ListRow, Text } from '../../../../../components';
 import { useDirectory } from '../../../../../hooks/useDirectory';
 import { useFormat } from '../../../../../hooks/useFormat';
 import { useT } from '../../../../../translation/useT';
+import { exerciseName } from '../../../../../utils/calendar/names';
 import { useAppNavigation } from '../../../../navigation/params';
 import { AssessmentBadge } from '../../components/assessments';
 
@@ -26,7 +27,7 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
         .join(' · ')}
       title={
         exercise
-          ? `${exercise.code} ${exercise.title}`
+          ? exerciseName(exercise)
           : (entry.aircraftText ?? aircraft?.type ?? t('log.entry'))
       }
       detail={details.filter(Boolean).join(' · ')}
