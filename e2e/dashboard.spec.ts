@@ -97,7 +97,18 @@ test('each role sees its flights and what waits for it, offline too', async ({
   await expect(own.getByRole('button', flight)).toBeVisible();
   await expect(own.getByRole('button', balance)).toContainText('2 h 30 min');
 
+  await school.addAircraft({ intro: true });
+  await school.guest.ok.post('/intro/bookings', {
+    name: 'A Guest',
+    contact: 'guest@example.com',
+    weightKg: 70,
+    consent: true,
+    start: school.at(2, '12:00'),
+  });
   const office = await openApp(school.staff);
+  await expect(
+    office.getByRole('button', { name: /^Intro.* 1$/ }),
+  ).toBeVisible();
   await expect(office.getByRole('button', toConfirm)).toBeVisible();
   await expect(office.getByRole('button', balance)).toBeHidden();
 

@@ -13,7 +13,13 @@ import { Figures } from './components/Figures';
 import { NextFlights } from './components/NextFlights';
 import { WeatherCard } from './components/WeatherCard';
 
-const SHOWN_PATHS = ['/bookings', '/wallet', '/documents', '/notifications'];
+const SHOWN_PATHS = [
+  '/bookings',
+  '/staff/intro-bookings',
+  '/wallet',
+  '/documents',
+  '/notifications',
+];
 
 export function DashboardScreen(): ReactElement {
   const t = useT();

@@ -3,6 +3,7 @@ import { Card, CountBadge, Section } from '../../../../components';
 import { useBookingList } from '../../../../hooks/booking/useBookings';
 import { useUser } from '../../../../hooks/useUser';
 import { useT } from '../../../../translation/useT';
+import { useWaitingIntroCount } from '../../../main/staff/IntroListScreen/IntroListScreen';
 import { useAppNavigation } from '../../../navigation/params';
 
 const looks = {
@@ -11,8 +12,11 @@ const looks = {
   to_close: { icon: 'airplane-landing', tone: 'blue' },
 } as const;
 
-/** The bookings that wait for this member to act, or nothing. */
-export function Duties(): ReactElement | null {
+function DutyCards({
+  introCount = 0,
+}: {
+  introCount?: number;
+}): ReactElement | null {
   const t = useT();
   const navigation = useAppNavigation();
   const { role } = useUser();
@@ -26,7 +30,7 @@ export function Duties(): ReactElement | null {
     .map(list => ({ list, count: queries[list].data?.length ?? 0 }))
     .filter(({ count }) => count > 0);
 
-  return waiting.length > 0 ? (
+  return waiting.length + introCount > 0 ? (
     <Section title={t('dashboard.duties.title')}>
       {waiting.map(({ list, count }) => (
         <Card
@@ -37,6 +41,23 @@ export function Duties(): ReactElement | null {
           onPress={() => navigation.navigate('Bookings', { list })}
         />
       ))}
+      {introCount > 0 && (
+        <Card
+          icon="airplane-takeoff"
+          title={t('intro.staff.title')}
+          right={<CountBadge count={introCount} />}
+          onPress={() => navigation.navigate('IntroList')}
+        />
+      )}
     </Section>
   ) : null;
+}
+
+function StaffDuties(): ReactElement {
+  return <DutyCards introCount={useWaitingIntroCount()} />;
+}
+
+/** The flights that wait for this member to act, or nothing. */
+export function Duties(): ReactElement {
+  return useUser().role === 'staff' ? <StaffDuties /> : <DutyCards />;
 }
