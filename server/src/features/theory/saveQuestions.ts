@@ -2,6 +2,7 @@ import type { NewQuestion } from '@flight-school/domain/questions';
 import { statement } from '../../db/statement';
 import { digest } from '../../digest';
 import type { Unit } from '../../services';
+import { cutPieces } from './bank';
 import type { QuestionRow } from './tables';
 
 const ID_LENGTH = 16;
@@ -11,13 +12,11 @@ const upsertQuestion = statement((db, row: QuestionRow) =>
     .insertInto('questions')
     .values(row)
     .onConflict(conflict =>
-      conflict
-        .column('id')
-        .doUpdateSet({
-          options: row.options,
-          correctIndex: row.correctIndex,
-          explanation: row.explanation,
-        }),
+      conflict.column('id').doUpdateSet({
+        options: row.options,
+        correctIndex: row.correctIndex,
+        explanation: row.explanation,
+      }),
     ),
 );
 
@@ -39,14 +38,17 @@ export function identifyQuestions(
 
 /** Adds new questions and updates known ones. Pass a whole file in one call. */
 export async function saveQuestions(
-  { db }: Unit,
+  unit: Unit,
   questions: NewQuestion[],
 ): Promise<void> {
   for (const question of identifyQuestions(questions)) {
-    await upsertQuestion.run(db, {
+    await upsertQuestion.run(unit.db, {
       ...question,
       options: JSON.stringify(question.options),
       explanation: question.explanation || null,
     });
+  }
+  for (const subject of new Set(questions.map(each => each.subject))) {
+    await cutPieces(unit, subject);
   }
 }
