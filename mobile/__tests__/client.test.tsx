@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
-import i18n from '../i18n';
+import '../i18n';
 import { usePagedRead, useRead } from '../src/hooks/useRead';
 import { useWrite } from '../src/hooks/useWrite';
 import { secureStore } from '../src/platform/secureStore';
@@ -15,6 +15,7 @@ import { client, get, post, send } from '../src/services/api';
 import { cacheReply, queryClient } from '../src/services/queryClient';
 import { pruneStoredReplies } from '../src/services/queryStorage';
 import { isOnline, serverNow, setOnline } from '../src/store/connection';
+import { usePreferences } from '../src/store/preferences';
 import { useSession } from '../src/store/session';
 import { errorText } from '../src/translation/messages';
 import { connectTo } from './support/app';
@@ -95,7 +96,7 @@ describe('the client', () => {
     server.answerWith(refusal(403, 'forbidden'));
     const error = await failureOf(send(readThing));
     expect(errorText(error)).toBe('You are not allowed to do this.');
-    await i18n.changeLanguage('pl');
+    usePreferences.setState({ language: 'pl' });
     expect(errorText(error)).toBe('Nie masz do tego uprawnień.');
     expect(useSession.getState().status).toBe('signedIn');
   });

@@ -64,6 +64,11 @@ export const press = async (name, role = 'button') =>
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
+// A real server answers when it likes, so updates cannot all be inside act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   quitApp();
   goOnline();
