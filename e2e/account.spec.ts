@@ -2,7 +2,6 @@ import { startMailbox } from '../server/test/support/mailbox';
 import { expect, expectAccessible, PASSWORD, test as base } from './support';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern
   async mailbox({}, use) {
     const mailbox = await startMailbox();
     await use(mailbox);

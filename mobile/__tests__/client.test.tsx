@@ -191,6 +191,32 @@ describe('stored replies', () => {
     },
   );
 
+  test('a list that was scrolled far keeps its first four pages', async () => {
+    const { result } = renderHook(
+      () => ({ ...usePagedRead(get('/things', page)) }),
+      { wrapper },
+    );
+    const ids = ['1', '2', '3', '4', '5'];
+    server.answerWith(
+      ...ids.map(id => ({ body: { items: [{ id }], nextCursor: id } })),
+    );
+    for (const id of ids) {
+      await waitFor(() => expect(result.current.data?.at(-1)).toEqual({ id }));
+      if (id !== '5') {
+        result.current.fetchNextPage();
+      }
+    }
+    await waitFor(async () => {
+      const { state } = JSON.parse(
+        await storage.getItem((await storedReplies())[0]),
+      );
+      expect(state.dataUpdatedAt).toBe(result.current.dataUpdatedAt);
+      expect(state.data.pages.map(({ nextCursor }) => nextCursor)).toEqual(
+        ids.slice(0, 4),
+      );
+    });
+  });
+
   test('none is over 1 MB, and a subject keeps its newest 40', async () => {
     cacheReply(get('/big', thing), { id: 'ż'.repeat(500_000) });
     cacheReply(get('/wallet', thing), { id: 'oldest' });

@@ -39,10 +39,10 @@ test('Polish declines its months and marks its numbers', () => {
 
 test('durations keep their sign and drop empty parts', () => {
   expect([0, 60, -30, 125].map(english.signedDuration)).toEqual([
-    '0 min',
-    '+1 h',
-    '−30 min',
-    '+2 h 5 min',
+    '0\u00a0min',
+    '+1\u00a0h',
+    '−30\u00a0min',
+    '+2\u00a0h 5\u00a0min',
   ]);
   expect(english.hours(-65)).toBe('−1:05');
 });

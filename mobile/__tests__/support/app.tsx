@@ -1,6 +1,6 @@
 import {
   act,
-  cleanup,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
@@ -39,8 +39,8 @@ export function connectTo({ origin }) {
 }
 
 /** Drops what the app held in memory, and keeps what the device stores. */
-function quitApp() {
-  cleanup();
+async function quitApp() {
+  await cleanupAsync();
   queryClient.clear();
   for (const store of [useSession, useConnection, useQuestions]) {
     store.setState(store.getInitialState(), true);
@@ -49,7 +49,7 @@ function quitApp() {
 
 /** Starts the real app against a server, as `person` if given. Call it again to relaunch. */
 export async function launchApp(server, person?) {
-  quitApp();
+  await quitApp();
   connectTo(server);
   if (person) {
     await secureStore.write(person.token);
@@ -70,7 +70,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  quitApp();
+  await quitApp();
   goOnline();
   usePreferences.setState(usePreferences.getInitialState(), true);
   await Promise.all([storage.clear(), secureStore.erase()]);

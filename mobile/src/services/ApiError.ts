@@ -24,4 +24,5 @@ export const isRefusal = (error: unknown): boolean =>
   error.status !== null &&
   error.status >= 400 &&
   error.status < 500 &&
-  error.status !== 429;
+  error.status !== 429 &&
+  error.problem.code !== 'unavailable';

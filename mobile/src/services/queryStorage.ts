@@ -2,14 +2,30 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
+import type { InfiniteData } from '@tanstack/react-query';
 import { keysUnder, MAX_VALUE_BYTES, storage } from '../platform/storage';
 
 const PREFIX = 'cache';
 const KEPT_PER_SUBJECT = 40;
+const KEPT_PAGES = 4;
+
+/** A restored list is read again page by page, so a long scroll must not stay for ever. */
+function serialize(query: PersistedQuery): string {
+  if (query.queryKey.at(-1) !== 'pages') {
+    return JSON.stringify(query);
+  }
+  const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
+  const data = {
+    pages: pages.slice(0, KEPT_PAGES),
+    pageParams: pageParams.slice(0, KEPT_PAGES),
+  };
+  return JSON.stringify({ ...query, state: { ...query.state, data } });
+}
 
 export const persister = experimental_createQueryPersister({
   prefix: PREFIX,
   maxAge: Infinity,
+  serialize,
   refetchOnRestore: 'always',
   storage: {
     getItem: key => storage.getItem(key),

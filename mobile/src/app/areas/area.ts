@@ -45,7 +45,7 @@ export interface MenuRow {
 /** All that one part of the product adds to the app. */
 export interface Area<Params = object> {
   screens?: {
-    [Name in keyof Params & keyof RootParams]?: ScreenSpec<ScreenProps<Name>>;
+    [Name in keyof Params & keyof RootParams]: ScreenSpec<ScreenProps<Name>>;
   };
   tabs?: { [Name in keyof TabParams]?: Lazy };
   moreMenu?: readonly MenuRow[];

@@ -34,7 +34,7 @@ export type AreaParams = DashboardParams &
   DeletionParams;
 
 /** In the order that their menu rows and settings appear. */
-export const areas: readonly Area<AreaParams>[] = [
+export const areas: readonly Area[] = [
   dashboardArea,
   bookingArea,
   walletArea,

@@ -3,9 +3,10 @@ import {
   type BottomTabBarProps,
   type BottomTabHeaderProps,
 } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useT } from '../../translation/useT';
 import { areas } from '../areas';
+import type { Lazy } from '../areas/area';
 import { TabHeader } from '../navigation/Header';
 import type { TabParams } from '../navigation/params';
 import { RoleGate } from '../navigation/RoleGate';
@@ -22,10 +23,10 @@ const tabBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
 
-function componentOf(name: keyof TabParams): ComponentType {
-  const declared = areas.find(area => area.tabs?.[name])?.tabs?.[name];
-  return declared?.() ?? (name === 'Staff' ? StaffScreen : MoreScreen);
-}
+const tabScreens: Record<keyof TabParams, Lazy> = Object.assign(
+  { Staff: () => StaffScreen, More: () => MoreScreen },
+  ...areas.map(area => area.tabs),
+);
 
 /** Every tab is a route, so that a link to another role's tab is refused in words. */
 export function TabNavigator(): ReactElement {
@@ -36,7 +37,7 @@ export function TabNavigator(): ReactElement {
         <Tabs.Screen
           key={name}
           name={name}
-          getComponent={() => componentOf(name)}
+          getComponent={tabScreens[name]}
           options={{ title: t(`common.tabs.${name}`) }}
           layout={({ children }) => (
             <RoleGate roles={roles}>{children}</RoleGate>

@@ -17,10 +17,15 @@ interface ToggleProps {
 
 const line = { flexDirection: 'row', alignItems: 'center', gap: 'm' } as const;
 
-function Words({ label, detail, error }: ToggleProps): ReactElement {
+function Words({
+  label,
+  detail,
+  error,
+  strong,
+}: ToggleProps & { strong?: boolean }): ReactElement {
   return (
     <Box flex={1}>
-      <Text>{label}</Text>
+      <Text variant={strong ? 'label' : 'body'}>{label}</Text>
       {detail ? <Text variant="note">{detail}</Text> : null}
       <FieldError error={error} />
     </Box>
@@ -40,14 +45,17 @@ export function SwitchRow({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
+      // The words say why it is disabled, so only the track is dimmed.
+      {...(disabled && { opacity: 1 })}
       {...outlined}
       {...line}
       padding="m"
     >
       {icon && <IconTile name={icon} tone={tone} />}
-      <Words {...toggle} />
+      <Words strong {...toggle} />
       <Box
         width={48}
+        opacity={disabled ? 0.35 : 1}
         padding="xs"
         borderRadius="round"
         alignItems={value ? 'flex-end' : 'flex-start'}
