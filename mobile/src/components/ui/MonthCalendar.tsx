@@ -16,8 +16,6 @@ interface MonthCalendarProps {
   max?: string;
   /** Dates that get a dot. */
   marked?: readonly string[];
-  /** Called with the first day of the month now shown. */
-  onMonthChange?(firstDay: string): void;
   /** Adds arrows that step by a year. */
   years?: boolean;
 }
@@ -87,7 +85,7 @@ function Day({ date }: { date?: { dateString: string } }): ReactElement {
 }
 
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
-  const { value, min, max, onMonthChange, years } = props;
+  const { value, min, max, years } = props;
   const t = useT();
   const format = useFormat();
   const today = useToday();
@@ -105,7 +103,6 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
         months < 0 ? next < firstOfMonth(min ?? next) : next > (max ?? next),
       onPress() {
         setMonth(next);
-        onMonthChange?.(next);
       },
     };
   };
