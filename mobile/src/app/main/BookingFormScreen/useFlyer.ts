@@ -3,9 +3,9 @@ import type { Member } from '@flight-school/domain/people';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useBookingDefaults } from '../../../hooks/booking/useBookings';
 import type { Form } from '../../../hooks/useForm';
-import { usePagedRead } from '../../../hooks/useRead';
+import { useRead } from '../../../hooks/useRead';
 import { useUser } from '../../../hooks/useUser';
-import { findMembers } from '../../../services/school/schoolService';
+import { readTraining } from '../../../services/training/trainingService';
 import { suggestInstructor, type Draft } from '../../../utils/calendar/prefill';
 import type { Schedule } from '../../../utils/calendar/schedule';
 
@@ -25,7 +25,8 @@ export function useFlyer(
   const { userId, instructorId } = form.values;
   const [picked, setPicked] = useState<Member>();
   const known = [me, picked].find(member => member?.id === userId);
-  const listed = usePagedRead(findMembers(''), {
+  // A link gives only the member's id.
+  const linked = useRead(readTraining(userId ?? ''), {
     enabled: !moved && !known && userId !== null,
   });
   const usual = useBookingDefaults(moved ? null : userId).data;
@@ -49,7 +50,7 @@ export function useFlyer(
   return {
     flyer: moved
       ? { name: moved.userName, role: moved.userRole }
-      : (known ?? listed.data?.find(({ id }) => id === userId)),
+      : (known ?? linked.data?.member),
     usualInstructorId: usual?.instructorId,
     pick(member) {
       // An instructor who only came with the previous member leaves with them.

@@ -5,7 +5,7 @@ import {
   type Span,
 } from '@flight-school/domain/time';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { View, type Animated } from 'react-native';
 import { Icon } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSchool } from '../../../hooks/useSchool';
@@ -31,6 +31,7 @@ export interface SheetSource {
 export function useDaySheet(
   { date, schedule, now, viewWidth }: SheetSource,
   actions: LaneActions,
+  scrollX: Animated.Value,
 ): Sheet {
   const styles = useStyles(gridStyles);
   const format = useFormat();
@@ -59,7 +60,7 @@ export function useDaySheet(
     left: place({ start: instant, end: instant }).left,
   });
   const isRunning = now >= axis.start && now < axis.end;
-  const firstFlight = entriesOf(schedule, me, axis).find(
+  const ownFlights = entriesOf(schedule, me, axis).filter(
     ({ kind }) => kind === 'own',
   );
   const firstLight = nights.find(
@@ -67,7 +68,7 @@ export function useDaySheet(
   )?.end;
   const focus = isRunning
     ? ceilToStep(now)
-    : (firstFlight?.start ?? firstLight ?? axis.start);
+    : (ownFlights[0]?.start ?? firstLight ?? axis.start);
   const focusHour = axis.hours.filter(hour => hour < focus).pop() ?? axis.start;
 
   return {
@@ -82,6 +83,12 @@ export function useDaySheet(
               overlaps(night, { start: hour, end: hour + 1 }),
             ) && <Icon name="weather-night" size={12} color="muted" />}
           </View>
+        ))}
+        {ownFlights.map((flight, index) => (
+          <View
+            key={index}
+            style={[styles.ownTime, place(clip(flight, axis))]}
+          />
         ))}
         {isRunning && <View style={[styles.nowDot, leftOf(now)]} />}
       </>
@@ -110,7 +117,7 @@ export function useDaySheet(
     ),
     renderLane: row => (
       <DayLane
-        {...{ row, schedule, axis, place, wording }}
+        {...{ row, schedule, axis, place, wording, scrollX }}
         {...actions}
         now={ceilToStep(now)}
       />

@@ -1,4 +1,5 @@
-import { useRef, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
+import { Animated } from 'react-native';
 import {
   useNativeGesture,
   usePanGesture,
@@ -14,11 +15,14 @@ export interface Paging {
   /** The sideways scrolling of the hours, and how far that has gone. */
   scroll: NativeGesture;
   scrolledX: RefObject<number>;
+  /** The same distance, for views that follow it without a render. */
+  animatedX: Animated.Value;
 }
 
 /** A sideways drag turns the page, unless it was spent on scrolling the hours. */
 export function usePaging(onTurn: (pages: number) => void): Paging {
   const scrolledX = useRef(0);
+  const [animatedX] = useState(() => new Animated.Value(0));
   const scrolledAtTouch = useRef(0);
   const scroll = useNativeGesture();
   const swipe = usePanGesture({
@@ -40,5 +44,5 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
       }
     },
   });
-  return { swipe, scroll, scrolledX };
+  return { swipe, scroll, scrolledX, animatedX };
 }

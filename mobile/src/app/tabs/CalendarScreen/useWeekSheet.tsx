@@ -5,6 +5,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useSchool } from '../../../hooks/useSchool';
 import { TOUCH_SIZE } from '../../../styles/spacing';
 import { useStyles } from '../../../styles/useStyles';
+import { useT } from '../../../translation/useT';
 import { mondayOf, openingOn, weekFrom } from '../../../utils/calendar/dayAxis';
 import type { Sheet } from './components/Grid';
 import { Line } from './components/RowLabel';
@@ -17,6 +18,7 @@ export function useWeekSheet(
   { date, schedule, now, viewWidth }: SheetSource,
   onDay: (date: string) => void,
 ): Sheet {
+  const t = useT();
   const styles = useStyles(gridStyles);
   const format = useFormat();
   const school = useSchool();
@@ -38,6 +40,7 @@ export function useWeekSheet(
 
   return {
     width,
+    caption: t('booking.calendar.freeHours'),
     startX: pastWidth < width ? Math.min(pastWidth, width - viewWidth) : 0,
     header: days.map(day => (
       <Pressable

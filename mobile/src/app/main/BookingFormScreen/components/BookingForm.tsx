@@ -8,7 +8,7 @@ import { findTimeProblem } from '@flight-school/domain/bookingTimes';
 import { dateIn } from '@flight-school/domain/time';
 import { shortfallSchema } from '@flight-school/domain/wallet';
 import type { ReactElement } from 'react';
-import { Banner, FormScreen, Text } from '../../../../components';
+import { Banner, FieldError, FormScreen, Text } from '../../../../components';
 import { MedicalWarning } from '../../../../components/documents/MedicalWarning';
 import { useSchedule } from '../../../../hooks/booking/useSchedule';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -109,10 +109,16 @@ export function BookingForm({
         <Banner icon="lock-clock" message={t('booking.form.cutOff')} />
       )}
       <TimeFields span={draft} now={now} onChange={form.set} />
-      <CrewFields {...{ form, isStudent, usualInstructorId, isTaken }} />
-      {isTaken(userId) && !isTaken(draft.aircraftId) && (
-        <Banner tone="warning" message={t('booking.form.memberBusy')} />
+      {isTaken(userId) && (
+        <FieldError
+          error={t(
+            userId === me.id
+              ? 'booking.form.youAreBusy'
+              : 'booking.form.memberBusy',
+          )}
+        />
       )}
+      <CrewFields {...{ form, isStudent, usualInstructorId, isTaken }} />
       {userId && <MedicalWarning userId={userId} date={date} />}
       {needsConfirming && (
         <Text variant="caption">{t('booking.form.needsConfirming')}</Text>

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Pressable,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../../../components';
 import { useColors, useStyles } from '../../../../styles/useStyles';
@@ -17,12 +23,12 @@ interface BarProps {
   /** Whether it goes on before or after the hours shown. */
   cutStart: boolean;
   cutEnd: boolean;
+  scrollX: Animated.Value;
   onPress(): void;
 }
 
 const LEAST_WIDTH_FOR_WORDS = 56;
-/** A long bar repeats its words, so that they show wherever it is scrolled. */
-const WORDS_EVERY = 220;
+const LEAST_WIDTH_TO_FOLLOW = 120;
 const STRIPE_GAP = 9;
 
 export function Stripes({ width }: { width: number }): ReactElement {
@@ -44,6 +50,21 @@ export function Stripes({ width }: { width: number }): ReactElement {
   );
 }
 
+/** Slides a long bar's words along it while its start is scrolled out of sight. */
+function keptInView(
+  scrollX: Animated.Value,
+  left: number,
+  width: number,
+): Animated.WithAnimatedValue<ViewStyle> {
+  const travel = width - LEAST_WIDTH_FOR_WORDS;
+  const translateX = scrollX.interpolate({
+    inputRange: [left, left + travel],
+    outputRange: [0, travel],
+    extrapolate: 'clamp',
+  });
+  return { transform: [{ translateX }] };
+}
+
 /** A booking or a block in a lane. */
 export function Bar({
   look,
@@ -54,11 +75,26 @@ export function Bar({
   second,
   cutStart,
   cutEnd,
+  scrollX,
   onPress,
 }: BarProps): ReactElement {
   const styles = useStyles(gridStyles);
   const { ground, ink } = useStyles(lookStyles)[look];
   const isNarrow = width < LEAST_WIDTH_FOR_WORDS;
+  const lines = (
+    <>
+      <Line style={[styles.first, ink]}>{first}</Line>
+      {second ? <Line style={[styles.second, ink]}>{second}</Line> : null}
+    </>
+  );
+  const words =
+    width < LEAST_WIDTH_TO_FOLLOW ? (
+      <View style={styles.words}>{lines}</View>
+    ) : (
+      <Animated.View style={[styles.words, keptInView(scrollX, left, width)]}>
+        {lines}
+      </Animated.View>
+    );
   return (
     <Pressable
       role="button"
@@ -78,17 +114,7 @@ export function Bar({
       {isNarrow ? (
         <Icon name={looks[look].icon} color={looks[look].ink} size={16} />
       ) : (
-        Array.from(
-          { length: Math.max(1, Math.round(width / WORDS_EVERY)) },
-          (_, index) => (
-            <View key={index} style={styles.words}>
-              <Line style={[styles.first, ink]}>{first}</Line>
-              {second ? (
-                <Line style={[styles.second, ink]}>{second}</Line>
-              ) : null}
-            </View>
-          ),
-        )
+        words
       )}
     </Pressable>
   );

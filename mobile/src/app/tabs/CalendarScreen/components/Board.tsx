@@ -58,7 +58,7 @@ export function Board({
     [navigation],
   );
   const sheets = {
-    day: useDaySheet(source, actions),
+    day: useDaySheet(source, actions, paging.animatedX),
     week: useWeekSheet(source, onDay),
   };
 

@@ -1,6 +1,6 @@
 import type { Span } from '@flight-school/domain/time';
 import { memo, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, type Animated } from 'react-native';
 import { useStyles } from '../../../../styles/useStyles';
 import { clip, type DayAxis } from '../../../../utils/calendar/dayAxis';
 import { cellsIn, gapsIn } from '../../../../utils/calendar/freeTime';
@@ -29,6 +29,7 @@ interface DayLaneProps extends LaneActions {
   /** The first step that has not passed. */
   now: number;
   wording: Wording;
+  scrollX: Animated.Value;
 }
 
 /** Cells are keyed by position, so that another day reuses their views. */
@@ -40,6 +41,7 @@ export const DayLane = memo(
     place,
     now,
     wording,
+    scrollX,
     onFree,
     onTaken,
   }: DayLaneProps): ReactElement => {
@@ -84,6 +86,7 @@ export const DayLane = memo(
               look={lookOf(entry, now)}
               cutStart={cutStart}
               cutEnd={cutEnd}
+              scrollX={scrollX}
               onPress={() => onTaken(row, entry)}
               {...place(clip(entry, axis))}
               {...wording.taken(row, entry, cutStart || cutEnd)}

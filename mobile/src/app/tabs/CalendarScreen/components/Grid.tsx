@@ -23,7 +23,7 @@ import type { GridRow } from '../../../../utils/calendar/rows';
 import { GROUP_HEIGHT, gridStyles, ROW_HEIGHT } from '../styles/Grid.styles';
 import type { Paging } from '../usePaging';
 import { LegendButton } from './Legend';
-import { GroupLabel, RowLabel } from './RowLabel';
+import { GroupLabel, Line, RowLabel } from './RowLabel';
 
 /** What the day or the week draws in the grid. */
 export interface Sheet {
@@ -31,6 +31,8 @@ export interface Sheet {
   header: ReactNode;
   backdrop: ReactNode;
   overlay?: ReactNode;
+  /** Written beside each group's heading. */
+  caption?: string;
   renderLane(row: GridRow): ReactNode;
   /** Where to scroll sideways, unless the user has chosen a place. */
   startX: number;
@@ -72,11 +74,10 @@ export function Grid({
   const screen = useWindowDimensions();
   const [windowTop, setWindowTop] = useState(0);
   const sideways = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { scrolledX } = paging;
+  const { scrolledX, animatedX: x } = paging;
 
-  const { onScroll, followScroll } = useMemo(() => {
-    const x = new Animated.Value(0);
-    return {
+  const { onScroll, followScroll } = useMemo(
+    () => ({
       followScroll: { transform: [{ translateX: Animated.multiply(x, -1) }] },
       onScroll: Animated.event([{ nativeEvent: { contentOffset: { x } } }], {
         useNativeDriver: Platform.OS !== 'web',
@@ -84,8 +85,9 @@ export function Grid({
           scrolledX.current = nativeEvent.contentOffset.x;
         },
       }),
-    };
-  }, [scrolledX]);
+    }),
+    [scrolledX, x],
+  );
 
   const { width, startX } = sheet;
   const placedAt = useRef({ resetKey, x: 0 });
@@ -167,9 +169,12 @@ export function Grid({
                       style={[
                         styles.row,
                         styles.group,
+                        styles.label,
                         { top: top - GROUP_HEIGHT },
                       ]}
-                    />
+                    >
+                      <Line style={styles.detail}>{sheet.caption}</Line>
+                    </View>
                   ),
                   <View
                     key={row.id}

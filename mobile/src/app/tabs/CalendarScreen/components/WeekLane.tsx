@@ -89,7 +89,9 @@ export const WeekLane = memo(
           ]}
         >
           <Line style={styles.detail}>
-            {minutes > 0 ? t('common.units.hours', { value: hours }) : '–'}
+            {minutes > 0
+              ? t('common.units.hours', { value: hours })
+              : opening.end > now && '–'}
           </Line>
         </Pressable>
       );

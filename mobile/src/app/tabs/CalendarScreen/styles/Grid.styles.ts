@@ -67,6 +67,12 @@ export const gridStyles = themed(({ colors }) =>
     night: { backgroundColor: colors.cellNight },
     past: { backgroundColor: colors.cellClosed, opacity: 0.85 },
     now: { width: 2, marginLeft: -1, backgroundColor: colors.nowLine },
+    ownTime: {
+      position: 'absolute',
+      bottom: 0,
+      height: 3,
+      backgroundColor: colors.accent,
+    },
     nowDot: {
       position: 'absolute',
       bottom: -4,
