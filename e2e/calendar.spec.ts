@@ -78,7 +78,11 @@ test('arrows, swipes, the month, the week and Today all move the page', async ({
   await expect(title(page)).toContainText('Thursday');
   await drag(page, title(page), -90);
   await expect(title(page)).toContainText('Friday');
-  await drag(page, button(page, 'SP-TWO, Free, 10:00–11:00'), 120);
+  // The first drag is spent on scrolling back to the morning.
+  await drag(page, button(page, 'SP-TWO, Free, 10:00–11:00'), 200);
+  await expect(button(page, 'SP-TWO, Free, 07:00–08:00')).toBeInViewport();
+  await expect(title(page)).toContainText('Friday');
+  await drag(page, button(page, 'SP-TWO, Free, 08:00–09:00'), 120);
   await expect(title(page)).toContainText('Thursday');
 
   await button(page, 'Show the week').click();
@@ -198,18 +202,30 @@ test('offline after a restart, two weeks can be read and booking is blocked', as
 }) => {
   const { student, bookLesson } = await addLessonCast(school);
   await bookLesson(0, '12:00', '13:00');
-  await bookLesson(7, '14:00', '15:00');
+  const { id } = await bookLesson(7, '14:00', '15:00');
   const page = await openApp(student, 'calendar');
   await expect(button(page, /^SP-ONE, Yours, 12:00/)).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  for (const stored of [id, '2030-06-23']) {
+    await expect
+      .poll(async () =>
+        JSON.stringify(await page.context().storageState({ indexedDB: true })),
+      )
+      .toMatch(new RegExp(`cache-[^\\]]*${stored}`));
+  }
 
+  await page.clock.setSystemTime(MORNING);
   await goOffline(page);
   await page.reload();
   await expect(page.getByText(/^Offline\. Updated/)).toBeVisible();
   await expect(button(page, /^SP-ONE, Yours, 12:00/)).toBeVisible();
   await title(page).click();
   await page.getByRole('radio', { name: /19 June/ }).click();
-  await expect(button(page, /^SP-ONE, Yours, 14:00/)).toBeVisible();
+  await button(page, /^SP-ONE, Yours, 14:00/).click();
+  await expect(
+    page.getByRole('heading', { name: '14:00–15:00' }),
+  ).toBeVisible();
+  await expect(button(page, 'Cancel')).toBeDisabled();
+  await button(page, 'Back').click();
 
   await button(page, 'SP-TWO, Free, 16:00–17:00').click();
   await expect(page.getByRole('alert')).toContainText('You are offline');

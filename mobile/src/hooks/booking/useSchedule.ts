@@ -1,5 +1,5 @@
 import { MINUTE_MS, shiftDate } from '@flight-school/domain/time';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   useQuery,
   type UseQueryOptions,
@@ -40,6 +40,7 @@ function weekQuery(
 /** The whole week round `date`, kept fresh while the screen is in view. */
 export function useSchedule(date: string): UseQueryResult<Schedule> {
   const { id } = useUser();
+  const navigation = useNavigation();
   const select = useCallback(
     (calendar: TaggedCalendar): Schedule => {
       const schedule = schedules.get(calendar) ?? toSchedule(calendar, id);
@@ -51,7 +52,7 @@ export function useSchedule(date: string): UseQueryResult<Schedule> {
   return useQuery({
     ...weekQuery(mondayOf(date)),
     select,
-    refetchInterval: useIsFocused() && REFRESH_MS,
+    refetchInterval: () => navigation.isFocused() && REFRESH_MS,
   });
 }
 

@@ -59,11 +59,17 @@ export function CalendarScreen(): ReactElement {
     }
   }
 
-  const turn = (pages: number): void =>
-    setPlace(last => ({
-      ...last,
-      date: shiftDate(last.date ?? today, pages * (zoom === 'day' ? 1 : 7)),
-    }));
+  const turn = useCallback(
+    (pages: number) =>
+      setPlace(last => ({
+        ...last,
+        date: shiftDate(
+          last.date ?? today,
+          pages * (last.zoom === 'day' ? 1 : 7),
+        ),
+      })),
+    [today],
+  );
   const paging = usePaging(turn);
   const directory = useDirectoryRead();
   const week = useSchedule(date);

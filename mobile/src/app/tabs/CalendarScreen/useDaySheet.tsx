@@ -72,6 +72,7 @@ export function useDaySheet(
   const focusHour = axis.hours.filter(hour => hour < focus).pop() ?? axis.start;
 
   return {
+    id: date,
     width,
     startX: Math.min(leftOf(focusHour).left, width - viewWidth),
     header: (
@@ -115,9 +116,9 @@ export function useDaySheet(
     overlay: isRunning && (
       <View style={[styles.band, styles.now, leftOf(now)]} />
     ),
-    renderLane: row => (
+    renderLane: (row, sight) => (
       <DayLane
-        {...{ row, schedule, axis, place, wording, scrollX }}
+        {...{ row, sight, schedule, axis, place, wording, scrollX }}
         {...actions}
         now={ceilToStep(now)}
       />

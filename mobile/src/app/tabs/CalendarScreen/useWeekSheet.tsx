@@ -39,6 +39,7 @@ export function useWeekSheet(
   const pastWidth = dayWidth * days.filter(day => day.date < today).length;
 
   return {
+    id: `week ${monday}`,
     width,
     caption: t('booking.calendar.freeHours'),
     startX: pastWidth < width ? Math.min(pastWidth, width - viewWidth) : 0,

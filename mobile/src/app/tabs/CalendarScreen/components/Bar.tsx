@@ -89,9 +89,9 @@ export function Bar({
   );
   const words =
     width < LEAST_WIDTH_TO_FOLLOW ? (
-      <View style={styles.words}>{lines}</View>
+      lines
     ) : (
-      <Animated.View style={[styles.words, keptInView(scrollX, left, width)]}>
+      <Animated.View style={keptInView(scrollX, left, width)}>
         {lines}
       </Animated.View>
     );

@@ -1,7 +1,10 @@
 import { toIsoSpan } from '@flight-school/domain/time';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { EmptyState } from '../../../../components';
-import { useBookingDefaults } from '../../../../hooks/booking/useBookings';
+import {
+  useBookingDefaults,
+  useNextBookingsAtHand,
+} from '../../../../hooks/booking/useBookings';
 import { useDirectory } from '../../../../hooks/useDirectory';
 import { useUser } from '../../../../hooks/useUser';
 import { useT } from '../../../../translation/useT';
@@ -23,60 +26,61 @@ interface BoardProps extends SheetSource {
 }
 
 /** The grid of a loaded week, and what a tap on it opens. */
-export function Board({
-  zoom,
-  paging,
-  resetKey,
-  onDay,
-  ...source
-}: BoardProps): ReactElement {
-  const t = useT();
-  const navigation = useAppNavigation();
-  const { id, role } = useUser();
-  const directory = useDirectory();
-  const [peek, setPeek] = useState<Peek | null>(null);
+export const Board = memo(
+  ({ zoom, paging, resetKey, onDay, ...source }: BoardProps): ReactElement => {
+    const t = useT();
+    const navigation = useAppNavigation();
+    const { id, role } = useUser();
+    const directory = useDirectory();
+    const [peek, setPeek] = useState<Peek | null>(null);
 
-  const defaults = useBookingDefaults(role === 'staff' ? null : id);
-  const firstId = defaults.data?.instructorId ?? id;
-  const rows = useMemo(
-    () => rowsOf(directory, source.schedule, firstId),
-    [directory, source.schedule, firstId],
-  );
-
-  const actions = useMemo(
-    (): LaneActions => ({
-      onFree: (row, offer) =>
-        navigation.navigate('NewBooking', {
-          [`${row.group}Id`]: row.id,
-          ...toIsoSpan(offer),
-        }),
-      onTaken: (row, entry) =>
-        entry.bookingId
-          ? navigation.navigate('BookingDetail', { id: entry.bookingId })
-          : setPeek({ row, entry }),
-    }),
-    [navigation],
-  );
-  const sheets = {
-    day: useDaySheet(source, actions, paging.animatedX),
-    week: useWeekSheet(source, onDay),
-  };
-
-  if (!rows.some(row => row.group === 'aircraft')) {
-    return (
-      <EmptyState
-        icon="airplane"
-        title={t('booking.calendar.noFleet.title')}
-        message={t(
-          `booking.calendar.noFleet.${role === 'staff' ? 'staff' : 'member'}`,
-        )}
-      />
+    useNextBookingsAtHand(role !== 'staff');
+    const defaults = useBookingDefaults(role === 'staff' ? null : id);
+    const firstId = defaults.data?.instructorId ?? id;
+    const rows = useMemo(
+      () => rowsOf(directory, source.schedule, firstId),
+      [directory, source.schedule, firstId],
     );
-  }
-  return (
-    <>
-      <Grid {...{ rows, paging, resetKey }} sheet={sheets[zoom]} />
-      {peek && <EntryDialog {...peek} onClose={() => setPeek(null)} />}
-    </>
-  );
-}
+
+    const actions = useMemo(
+      (): LaneActions => ({
+        onFree: (row, offer) =>
+          navigation.navigate('NewBooking', {
+            [`${row.group}Id`]: row.id,
+            ...toIsoSpan(offer),
+          }),
+        onTaken: (row, entry) =>
+          entry.bookingId
+            ? navigation.navigate('BookingDetail', { id: entry.bookingId })
+            : setPeek({ row, entry }),
+      }),
+      [navigation],
+    );
+    const sheets = {
+      day: useDaySheet(source, actions, paging.animatedX),
+      week: useWeekSheet(source, onDay),
+    };
+
+    if (!rows.some(row => row.group === 'aircraft')) {
+      return (
+        <EmptyState
+          icon="airplane"
+          title={t('booking.calendar.noFleet.title')}
+          message={t(
+            `booking.calendar.noFleet.${role === 'staff' ? 'staff' : 'member'}`,
+          )}
+        />
+      );
+    }
+    return (
+      <>
+        <Grid
+          {...{ rows, paging, resetKey }}
+          sheet={sheets[zoom]}
+          viewWidth={source.viewWidth}
+        />
+        {peek && <EntryDialog {...peek} onClose={() => setPeek(null)} />}
+      </>
+    );
+  },
+);

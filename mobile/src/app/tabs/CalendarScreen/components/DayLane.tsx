@@ -14,6 +14,7 @@ import { gridStyles } from '../styles/Grid.styles';
 import { lookOf } from '../styles/looks';
 import type { Wording } from '../useWording';
 import { Bar } from './Bar';
+import type { Sight } from './Grid';
 import { Line } from './RowLabel';
 
 export interface LaneActions {
@@ -23,6 +24,7 @@ export interface LaneActions {
 
 interface DayLaneProps extends LaneActions {
   row: GridRow;
+  sight: Sight | undefined;
   schedule: Schedule;
   axis: DayAxis;
   place(span: Span): { left: number; width: number };
@@ -36,6 +38,7 @@ interface DayLaneProps extends LaneActions {
 export const DayLane = memo(
   ({
     row,
+    sight,
     schedule,
     axis,
     place,
@@ -55,42 +58,51 @@ export const DayLane = memo(
       ...entries.filter(entry => entry.kind === 'blocked'),
       ...entries.filter(entry => entry.kind !== 'blocked'),
     ];
+    const isDrawn = (span: Span): boolean => {
+      const { left, width } = place(span);
+      return !sight || (left < sight.right && left + width > sight.left);
+    };
 
     return (
       <>
-        {free.map((cell, index) => (
-          <Pressable
-            key={index}
-            role="button"
-            aria-label={wording.free(row, cell)}
-            onPress={() =>
-              onFree(row, { start: cell.start, end: cell.offeredEnd })
-            }
-            style={({ pressed }) => [
-              styles.free,
-              place(cell),
-              pressed && styles.freePressed,
-            ]}
-          >
-            <Line aria-hidden style={styles.plus}>
-              +
-            </Line>
-          </Pressable>
-        ))}
+        {free.map(
+          (cell, index) =>
+            isDrawn(cell) && (
+              <Pressable
+                key={index}
+                role="button"
+                aria-label={wording.free(row, cell)}
+                onPress={() =>
+                  onFree(row, { start: cell.start, end: cell.offeredEnd })
+                }
+                style={({ pressed }) => [
+                  styles.free,
+                  place(cell),
+                  pressed && styles.freePressed,
+                ]}
+              >
+                <Line aria-hidden style={styles.plus}>
+                  +
+                </Line>
+              </Pressable>
+            ),
+        )}
         {bars.map((entry, index) => {
           const cutStart = entry.start < axis.start;
           const cutEnd = entry.end > axis.end;
           return (
-            <Bar
-              key={index}
-              look={lookOf(entry, now)}
-              cutStart={cutStart}
-              cutEnd={cutEnd}
-              scrollX={scrollX}
-              onPress={() => onTaken(row, entry)}
-              {...place(clip(entry, axis))}
-              {...wording.taken(row, entry, cutStart || cutEnd)}
-            />
+            isDrawn(entry) && (
+              <Bar
+                key={index}
+                look={lookOf(entry, now)}
+                cutStart={cutStart}
+                cutEnd={cutEnd}
+                scrollX={scrollX}
+                onPress={() => onTaken(row, entry)}
+                {...place(clip(entry, axis))}
+                {...wording.taken(row, entry, cutStart || cutEnd)}
+              />
+            )
           );
         })}
       </>

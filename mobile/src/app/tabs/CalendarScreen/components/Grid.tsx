@@ -1,9 +1,9 @@
 import {
+  useDeferredValue,
   useLayoutEffect,
   useMemo,
   useRef,
   useState,
-  type ComponentRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -25,15 +25,23 @@ import type { Paging } from '../usePaging';
 import { LegendButton } from './Legend';
 import { GroupLabel, Line, RowLabel } from './RowLabel';
 
+export interface Sight {
+  left: number;
+  right: number;
+}
+
 /** What the day or the week draws in the grid. */
 export interface Sheet {
+  /** Changes with the page. */
+  id: string;
   width: number;
   header: ReactNode;
   backdrop: ReactNode;
   overlay?: ReactNode;
   /** Written beside each group's heading. */
   caption?: string;
-  renderLane(row: GridRow): ReactNode;
+  /** Given `sight`, it may leave out what lies beyond that. */
+  renderLane(row: GridRow, sight?: Sight): ReactNode;
   /** Where to scroll sideways, unless the user has chosen a place. */
   startX: number;
 }
@@ -42,6 +50,7 @@ interface GridProps {
   rows: readonly GridRow[];
   sheet: Sheet;
   paging: Paging;
+  viewWidth: number;
   /** When this changes, the grid returns to the sheet's `startX`. */
   resetKey: string;
 }
@@ -67,14 +76,15 @@ export function Grid({
   rows,
   sheet,
   paging,
+  viewWidth,
   resetKey,
 }: GridProps): ReactElement {
   const styles = useStyles(gridStyles);
   const pullToRefresh = usePullToRefresh();
   const screen = useWindowDimensions();
   const [windowTop, setWindowTop] = useState(0);
-  const sideways = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { scrolledX, animatedX: x } = paging;
+  const viewport = useRef<{ y: number; height?: number }>({ y: 0 });
+  const { scroller, scrolledX, animatedX: x } = paging;
 
   const { onScroll, followScroll } = useMemo(
     () => ({
@@ -90,26 +100,31 @@ export function Grid({
   );
 
   const { width, startX } = sheet;
-  const placedAt = useRef({ resetKey, x: 0 });
-  const scrollToStart = (): void => {
-    placedAt.current = { resetKey, x: startX };
-    scrolledX.current = startX;
-    sideways.current?.scrollTo({ x: startX, animated: false });
-  };
+  const placedAt = useRef({ resetKey: '', x: 0 });
+  const isLeftAlone = Math.abs(scrolledX.current - placedAt.current.x) < 2;
+  const returnsToStart =
+    placedAt.current.resetKey !== resetKey ||
+    (isLeftAlone && placedAt.current.x !== startX);
   useLayoutEffect(() => {
-    const last = placedAt.current;
-    const isLeftAlone = Math.abs(scrolledX.current - last.x) < 2;
-    if (last.resetKey !== resetKey || (isLeftAlone && last.x !== startX)) {
-      scrollToStart();
+    if (returnsToStart) {
+      placedAt.current = { resetKey, x: startX };
+      scrolledX.current = startX;
+      scroller.current?.scrollTo({ x: startX, animated: false });
     }
   });
 
+  // A new page is drawn in two passes: what is in sight, and then what lies round it.
+  const isFirstPass = useDeferredValue(sheet.id, null) !== sheet.id;
+  const left = returnsToStart ? startX : scrolledX.current;
+  const sight = isFirstPass ? { left, right: left + viewWidth } : undefined;
   const { placed, height } = useMemo(() => placeRows(rows), [rows]);
-  // The screen's other parts are taller than a step, so its height is margin enough.
-  const shown = placed.filter(
-    ({ top }) =>
-      top >= windowTop - WINDOW_STEP && top < windowTop + screen.height,
-  );
+  const { y, height: viewHeight = screen.height } = viewport.current;
+  const isNear = (top: number): boolean =>
+    top >= windowTop - WINDOW_STEP &&
+    top < windowTop + viewHeight + 2 * WINDOW_STEP;
+  const isInSight = (top: number): boolean =>
+    top > y - ROW_HEIGHT && top < y + viewHeight;
+  const shown = placed.filter(({ top }) => isNear(top));
 
   return (
     <>
@@ -127,9 +142,13 @@ export function Grid({
         contentContainerStyle={styles.across}
         refreshControl={pullToRefresh}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent: { contentOffset } }) =>
-          setWindowTop(Math.floor(contentOffset.y / WINDOW_STEP) * WINDOW_STEP)
-        }
+        onLayout={({ nativeEvent: { layout } }) => {
+          viewport.current.height = layout.height || undefined;
+        }}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          viewport.current.y = contentOffset.y;
+          setWindowTop(Math.floor(contentOffset.y / WINDOW_STEP) * WINDOW_STEP);
+        }}
       >
         <View style={[styles.labels, { height }]}>
           {shown.map(({ row, top, opensGroup }) => [
@@ -146,7 +165,7 @@ export function Grid({
         <View style={styles.fill}>
           <GestureDetector gesture={paging.scroll}>
             <Animated.ScrollView
-              ref={sideways}
+              ref={scroller}
               horizontal
               bounces={false}
               overScrollMode="never"
@@ -154,7 +173,7 @@ export function Grid({
               scrollEventThrottle={1}
               onScroll={onScroll}
               onContentSizeChange={() =>
-                sideways.current?.scrollTo({
+                scroller.current?.scrollTo({
                   x: scrolledX.current,
                   animated: false,
                 })
@@ -180,7 +199,7 @@ export function Grid({
                     key={row.id}
                     style={[styles.row, styles.across, { top }]}
                   >
-                    {sheet.renderLane(row)}
+                    {(!sight || isInSight(top)) && sheet.renderLane(row, sight)}
                   </View>,
                 ])}
                 {sheet.overlay}

@@ -1,0 +1,5 @@
+export function ignoreClick(): void {
+  const stop = (event: Event): void => event.stopPropagation();
+  window.addEventListener('click', stop, true);
+  setTimeout(() => window.removeEventListener('click', stop, true));
+}
