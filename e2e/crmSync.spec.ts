@@ -110,11 +110,14 @@ test('a refused edit gives its reason, and can be retried, corrected or discarde
   expect(inCrm()).toEqual(['Corrected']);
 
   await failWith('Unwanted');
+  await expect(button(page, 'Retry')).toHaveCount(1);
+  await goOffline(page);
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog'), 'Discard').click();
   await expect(heading(page, 'Corrected')).toBeVisible();
-  await expectBadge(page, 'Synced');
   await expect(button(page, 'Retry')).toBeHidden();
+  await goOnline(page);
+  await expectBadge(page, 'Synced');
   expect(inCrm()).toEqual(['Corrected']);
 });
 
@@ -269,6 +272,29 @@ test('signing out warns of unsent changes, which wait for their owner', async ({
   expect(crm.all('lead')[0].status).toBe('new');
   await button(page, 'Sign in').click();
   await expect.poll(() => crm.all('lead')[0].status).toBe('contacted');
+});
+
+test('a member who stops being staff loses the records on the phone', async ({
+  school,
+  openApp,
+}) => {
+  const { page } = await withLead(school, openApp);
+  const boss = await school.addPerson('staff');
+  const setRole = role =>
+    boss.ok.patch(`/staff/users/${school.staff.id}`, { role });
+  await setRole('pilot');
+  await page.reload();
+  await expect(page.getByText('Access refused')).toBeVisible();
+
+  // With the role back but no sync, only what the phone had kept could show.
+  await setRole('staff');
+  await page.route(
+    url => url.pathname === '/staff/sync',
+    route => route.fulfill({ status: 503 }),
+  );
+  await page.reload();
+  await expect(page.getByText('This could not be loaded')).toBeVisible();
+  await expect(row(page, ADA.name)).toBeHidden();
 });
 
 test.describe('in the demo', () => {

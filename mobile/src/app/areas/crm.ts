@@ -77,9 +77,13 @@ export const crmArea: Area<CrmParams> = {
   ],
   staffNotice: () => StaffNotice,
   whileSignedIn: () => BackgroundSync,
-  countUnsent(userId) {
-    const { accountId, unsent } = crmStore.getState();
-    return accountId === userId ? unsent.length : 0;
+  async countUnsent(userId) {
+    if (crmStore.getState().accountId !== userId) {
+      return 0;
+    }
+    // Just after a start the queue is still being read.
+    await crmStore.getState().open(userId);
+    return crmStore.getState().unsent.length;
   },
   onSignOut: userId => crmStore.getState().forgetRecords(userId),
 };

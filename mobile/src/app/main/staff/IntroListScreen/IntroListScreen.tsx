@@ -44,13 +44,14 @@ export function IntroListScreen({
         <ListRow
           caption={format.span(intro)}
           title={intro.name}
-          detail={`${intro.refCode} · ${intro.contact}`}
+          detail={intro.contact}
           lit={waitsForStaff(intro, now)}
           icon="airplane-takeoff"
           tone={intro.displaced ? 'error' : INTRO_TONES[intro.status]}
           onPress={() => navigation.navigate('IntroDetail', { id: intro.id })}
         >
           <IntroBadge status={intro.status} />
+          <Badge label={intro.refCode} />
           {intro.displaced && (
             <Badge
               tone="error"

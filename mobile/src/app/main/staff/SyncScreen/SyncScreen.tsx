@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   Box,
   Button,
+  EmptyState,
   ListRow,
   ListScreen,
   Section,
@@ -9,6 +10,7 @@ import {
 import { useCrmAction } from '../../../../hooks/crm/useCrmAction';
 import { LINK_ERRORS, useCrmRead } from '../../../../hooks/crm/useCrmRead';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useSchool } from '../../../../hooks/useSchool';
 import { crmService } from '../../../../services/crm/crmHttp';
 import { crmStore, useCrm } from '../../../../store/crm/useCrm';
 import { useT } from '../../../../translation/useT';
@@ -29,10 +31,11 @@ interface Line {
 }
 
 async function syncNow(): Promise<void> {
-  const { status, sync } = crmStore.getState();
+  const { sync } = crmStore.getState();
   // The user's own changes go first, whatever becomes of the comparison.
   await sync();
-  if (status?.crm && crmStore.getState().link === 'ok') {
+  const { status, link } = crmStore.getState();
+  if (status?.crm && !status.halt && link === 'ok') {
     await crmService.compareWithCrm().finally(sync);
   }
   const error = LINK_ERRORS[crmStore.getState().link];
@@ -99,26 +102,29 @@ export function SyncScreen(): ReactElement {
   const status = useCrm(state => state.status);
   const lines = useOpenLines();
   const action = useCrmAction();
+  const isDemo = useSchool().demo !== null && status?.crm?.standIn;
+  const allSent = {
+    icon: 'check-all',
+    tone: 'success',
+    title: t('crm.sync.allSent'),
+  } as const;
+  const settled = { id: 'settled', content: <EmptyState {...allSent} /> };
+  const demo = { id: 'demo', content: <DemoTroubles /> };
 
   return (
     <ListScreen
       query={read}
-      items={lines}
+      items={isDemo ? [...(lines.length > 0 ? lines : [settled]), demo] : lines}
       header={
         status && (
           <>
             {status.halt && <HaltCard halt={status.halt} />}
             <Connection status={status} />
-            {status.crm?.standIn && <DemoTroubles />}
           </>
         )
       }
       renderItem={({ content }) => <Box paddingTop="s">{content}</Box>}
-      empty={{
-        icon: 'check-all',
-        tone: 'success',
-        title: t('crm.sync.allSent'),
-      }}
+      empty={allSent}
       footer={
         <Button
           icon="sync"

@@ -20,16 +20,20 @@ export type FailedChange = {
 export const reasonOf = ({ code, message }: Failure): string =>
   t(`crm.reasons.${code}`, { message });
 
+// The server's list lags behind the queue, so an edit just settled here must not return as a colleague's.
+const queuedHere = new Set<string>();
+
 function failedChanges({
+  accountId,
   unsent,
   status,
-}: Pick<CrmData, 'unsent' | 'status'>): FailedChange[] {
-  const queued = new Set(unsent.flatMap(({ editIds }) => editIds));
+}: Pick<CrmData, 'accountId' | 'unsent' | 'status'>): FailedChange[] {
+  unsent.forEach(({ editIds }) => editIds.forEach(id => queuedHere.add(id)));
   const own = unsent.flatMap(({ failure, ...change }) =>
     failure ? [{ ...change, failure }] : [],
   );
   const others = (status?.failures ?? [])
-    .filter(({ id }) => !queued.has(id))
+    .filter(({ id, authorId }) => authorId !== accountId || !queuedHere.has(id))
     .map(({ id, code, message, ...change }) => ({
       ...change,
       editId: id,
@@ -42,9 +46,13 @@ export const keyOfFailure = (change: FailedChange): string =>
   change.mine ? change.recordId : change.editId;
 
 export function useFailedChanges(): FailedChange[] {
+  const accountId = useCrm(state => state.accountId);
   const unsent = useCrm(state => state.unsent);
   const status = useCrm(state => state.status);
-  return useMemo(() => failedChanges({ unsent, status }), [unsent, status]);
+  return useMemo(
+    () => failedChanges({ accountId, unsent, status }),
+    [accountId, unsent, status],
+  );
 }
 
 /** How many changes wait for a person's decision. */
