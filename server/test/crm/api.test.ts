@@ -206,6 +206,10 @@ test('the demo has every entity in its stand-in, and can show an error and a con
   const counts = () => entitySchema.options.map(name => phone.all(name).length);
   const seeded = counts();
   await staff.ok.post('/staff/crm/refresh');
+  // The leads of the demo's intro flights go first, or they would meet the trouble.
+  await expect
+    .poll(() => staff.ok.get('/staff/crm/status'), { timeout: 30_000 })
+    .toMatchObject({ waiting: 0, failures: [] });
   await phone.sync();
   expect(seeded).not.toContain(0);
   expect(counts()).toEqual(seeded);

@@ -7,22 +7,22 @@ type Index = { key: string; record: StaffRecord }[];
 const keys = new WeakMap<StaffRecord, string>();
 const indexes = new WeakMap<object, Index>();
 
-function textOf(record: StaffRecord): string {
-  const contact = 'contact' in record ? record.contact : '';
-  const source = 'source' in record ? record.source : '';
-  const text = `${titleOf(record)} ${contact} ${contact.replace(/\D+/g, '')} ${source}`;
-  return text.replace(/\n/g, ' ');
+function keyOf(record: StaffRecord): string {
+  let key = keys.get(record);
+  if (key === undefined) {
+    const contact = 'contact' in record ? record.contact : '';
+    const source = 'source' in record ? record.source : '';
+    const digits = contact.replace(/\D+/g, '');
+    key = searchKey(`${titleOf(record)} ${contact} ${digits} ${source}`);
+    keys.set(record, key);
+  }
+  return key;
 }
 
-function buildIndex(records: StaffRecord[]): Index {
-  // Folding all texts as one is far quicker than a call for each.
-  const unseen = records.filter(record => !keys.has(record));
-  const folded = searchKey(unseen.map(textOf).join('\n')).split('\n');
-  unseen.forEach((record, line) => keys.set(record, folded[line] ?? ''));
-  return records
-    .map(record => ({ key: keys.get(record) ?? '', record }))
+const buildIndex = (records: StaffRecord[]): Index =>
+  records
+    .map(record => ({ key: keyOf(record), record }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key !== b.key)));
-}
 
 /** The records whose title, contact or source hold every word of `query`, in order of title. */
 export function searchRecords<Item extends StaffRecord>(
