@@ -14,7 +14,7 @@ import { gridStyles } from '../styles/Grid.styles';
 import { lookOf } from '../styles/looks';
 import type { Wording } from '../useWording';
 import { Bar } from './Bar';
-import type { Sight } from './Grid';
+import { Deferred, type Extent } from './Deferred';
 import { Line } from './RowLabel';
 
 export interface LaneActions {
@@ -24,7 +24,7 @@ export interface LaneActions {
 
 interface DayLaneProps extends LaneActions {
   row: GridRow;
-  sight: Sight | undefined;
+  sight: Extent | undefined;
   schedule: Schedule;
   axis: DayAxis;
   place(span: Span): { left: number; width: number };
@@ -58,51 +58,47 @@ export const DayLane = memo(
       ...entries.filter(entry => entry.kind === 'blocked'),
       ...entries.filter(entry => entry.kind !== 'blocked'),
     ];
-    const isDrawn = (span: Span): boolean => {
+
+    const extentOf = (span: Span): Extent => {
       const { left, width } = place(span);
-      return !sight || (left < sight.right && left + width > sight.left);
+      return { from: left, to: left + width };
     };
 
     return (
       <>
-        {free.map(
-          (cell, index) =>
-            isDrawn(cell) && (
-              <Pressable
-                key={index}
-                role="button"
-                aria-label={wording.free(row, cell)}
-                onPress={() =>
-                  onFree(row, { start: cell.start, end: cell.offeredEnd })
-                }
-                style={({ pressed }) => [
-                  styles.free,
-                  place(cell),
-                  pressed && styles.freePressed,
-                ]}
-              >
-                <Line aria-hidden style={styles.plus}>
-                  +
-                </Line>
-              </Pressable>
-            ),
-        )}
+        {free.map((cell, index) => (
+          <Deferred key={index} sight={sight} {...extentOf(cell)}>
+            <Pressable
+              role="button"
+              aria-label={wording.free(row, cell)}
+              onPress={() =>
+                onFree(row, { start: cell.start, end: cell.offeredEnd })
+              }
+              style={({ pressed }) => [
+                styles.free,
+                place(cell),
+                pressed && styles.freePressed,
+              ]}
+            >
+              <Line aria-hidden style={styles.plus}>
+                +
+              </Line>
+            </Pressable>
+          </Deferred>
+        ))}
         {bars.map((entry, index) => {
           const cutStart = entry.start < axis.start;
           const cutEnd = entry.end > axis.end;
           return (
-            isDrawn(entry) && (
+            <Deferred key={index} sight={sight} {...extentOf(entry)}>
               <Bar
-                key={index}
+                {...{ cutStart, cutEnd, scrollX }}
                 look={lookOf(entry, now)}
-                cutStart={cutStart}
-                cutEnd={cutEnd}
-                scrollX={scrollX}
                 onPress={() => onTaken(row, entry)}
                 {...place(clip(entry, axis))}
                 {...wording.taken(row, entry, cutStart || cutEnd)}
               />
-            )
+            </Deferred>
           );
         })}
       </>

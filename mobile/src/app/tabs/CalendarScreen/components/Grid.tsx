@@ -22,13 +22,9 @@ import { useStyles } from '../../../../styles/useStyles';
 import type { GridRow } from '../../../../utils/calendar/rows';
 import { GROUP_HEIGHT, gridStyles, ROW_HEIGHT } from '../styles/Grid.styles';
 import type { Paging } from '../usePaging';
+import { Deferred, type Extent } from './Deferred';
 import { LegendButton } from './Legend';
 import { GroupLabel, Line, RowLabel } from './RowLabel';
-
-export interface Sight {
-  left: number;
-  right: number;
-}
 
 /** What the day or the week draws in the grid. */
 export interface Sheet {
@@ -41,7 +37,7 @@ export interface Sheet {
   /** Written beside each group's heading. */
   caption?: string;
   /** Given `sight`, it may leave out what lies beyond that. */
-  renderLane(row: GridRow, sight?: Sight): ReactNode;
+  renderLane(row: GridRow, sight: Extent | undefined): ReactNode;
   /** Where to scroll sideways, unless the user has chosen a place. */
   startX: number;
 }
@@ -116,14 +112,13 @@ export function Grid({
   // A new page is drawn in two passes: what is in sight, and then what lies round it.
   const isFirstPass = useDeferredValue(sheet.id, null) !== sheet.id;
   const left = returnsToStart ? startX : scrolledX.current;
-  const sight = isFirstPass ? { left, right: left + viewWidth } : undefined;
+  const sight = isFirstPass ? { from: left, to: left + viewWidth } : undefined;
   const { placed, height } = useMemo(() => placeRows(rows), [rows]);
   const { y, height: viewHeight = screen.height } = viewport.current;
   const isNear = (top: number): boolean =>
     top >= windowTop - WINDOW_STEP &&
     top < windowTop + viewHeight + 2 * WINDOW_STEP;
-  const isInSight = (top: number): boolean =>
-    top > y - ROW_HEIGHT && top < y + viewHeight;
+  const rowSight = sight && { from: y, to: y + viewHeight };
   const shown = placed.filter(({ top }) => isNear(top));
 
   return (
@@ -199,7 +194,9 @@ export function Grid({
                     key={row.id}
                     style={[styles.row, styles.across, { top }]}
                   >
-                    {(!sight || isInSight(top)) && sheet.renderLane(row, sight)}
+                    <Deferred from={top} to={top + ROW_HEIGHT} sight={rowSight}>
+                      {sheet.renderLane(row, sight)}
+                    </Deferred>
                   </View>,
                 ])}
                 {sheet.overlay}
