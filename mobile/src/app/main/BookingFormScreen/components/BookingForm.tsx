@@ -66,21 +66,30 @@ export function BookingForm({
   const refusedFor = form.error
     ? shortfallSchema.safeParse(problemOf(form.error)).data
     : undefined;
-  const shortfall = refusedFor ?? funding?.shortfall;
-  const isUnfunded = !!refusedFor || (!!shortfall && isStudent);
+  const shortfall = funding?.shortfall ?? refusedFor;
+  const isUnfunded = isStudent && !!funding?.shortfall;
   const timeProblem = findTimeProblem(draft, school, now);
   const obstacle = online
     ? timeProblem && problemText(timeProblem)
     : t('booking.offline');
 
-  function renderVerdict(): ReactElement | null {
+  function renderVerdict(): ReactElement {
     if (obstacle) {
       return <Banner tone="error" message={obstacle} />;
     }
     if (shortfall && userId) {
-      return <WalletShort {...{ shortfall, userId }} blocks={isUnfunded} />;
+      return <WalletShort {...{ shortfall, userId }} blocks={isStudent} />;
     }
-    return funding && <WalletLeft minutes={funding.leftMin} />;
+    return (
+      <>
+        {isStudent && !instructorId && (
+          <Text variant="smallLabel" color="warning">
+            {t('booking.form.soloHint')}
+          </Text>
+        )}
+        {funding && <WalletLeft minutes={funding.leftMin} />}
+      </>
+    );
   }
 
   return (

@@ -31,12 +31,6 @@ export function CrewFields({
   const aircraft = form.field('aircraftId');
   const instructor = form.field('instructorId');
   const usual = directory.findInstructor(usualInstructorId);
-  const soloHint = [
-    usual &&
-      isTaken(usual.id) &&
-      t('booking.form.usualBusy', { name: usual.name }),
-    t('booking.form.soloHint'),
-  ];
 
   return (
     <>
@@ -58,8 +52,8 @@ export function CrewFields({
         label={t('booking.fields.instructor')}
         error={instructor.error ?? markOf(instructorId)}
         hint={
-          isStudent && !instructorId
-            ? soloHint.filter(Boolean).join(' ')
+          usual && !instructorId && isTaken(usual.id)
+            ? t('booking.form.usualBusy', { name: usual.name })
             : undefined
         }
         valueLabel={directory.findInstructor(instructorId)?.name}

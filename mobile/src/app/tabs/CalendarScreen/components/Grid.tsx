@@ -187,7 +187,13 @@ export function Grid({
                         { top: top - GROUP_HEIGHT },
                       ]}
                     >
-                      <Line style={styles.detail}>{sheet.caption}</Line>
+                      {sheet.caption && (
+                        <Animated.View
+                          style={{ transform: [{ translateX: x }] }}
+                        >
+                          <Line style={styles.detail}>{sheet.caption}</Line>
+                        </Animated.View>
+                      )}
                     </View>
                   ),
                   <View
