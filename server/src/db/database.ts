@@ -15,6 +15,8 @@ export interface Database {
   write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Several reads of one unchanging state. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Rids SQLite's write-ahead log of old copies of rows. False when it cannot just now. */
+  emptyLog(): boolean;
   close(): Promise<void>;
 }
 
@@ -45,6 +47,7 @@ export async function openDatabase(
     engine: engine.name,
     read: engine.read,
     write: queue.write,
+    emptyLog: engine.emptyLog,
     async snapshot(work) {
       const transaction = await engine.beginSnapshot();
       let committed = false;

@@ -45,6 +45,7 @@ export interface Engine {
   /** Resolves once this is the only writer, across all processes. */
   beginWrite(): Promise<Transaction>;
   beginSnapshot(): Promise<Transaction>;
+  emptyLog(): boolean;
   close(): Promise<void>;
 }
 

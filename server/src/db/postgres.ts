@@ -92,6 +92,8 @@ export function openPostgres(connectionString: string): Engine {
     beginWrite: () => begin(BEGIN_WRITE),
     beginSnapshot: () =>
       begin('begin isolation level repeatable read read only'),
+    // PostgreSQL recycles its own log.
+    emptyLog: () => true,
     close: () => pool.end(),
   };
 }

@@ -83,6 +83,19 @@ function rollBackIfOpen({ handle }: Connection): void {
   }
 }
 
+function emptyLog({ handle }: Connection): boolean {
+  // Waiting for a reader would stop the whole process.
+  handle.pragma('busy_timeout = 0');
+  try {
+    return handle.pragma('wal_checkpoint(truncate)', { simple: true }) === 0;
+  } catch {
+    // A write is under way, or the disk is full.
+    return false;
+  } finally {
+    handle.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  }
+}
+
 export function openSqlite(file: string): Engine {
   const writer = connect(file);
   // A second connection, so that reads never see a write before it is durable.
@@ -108,6 +121,7 @@ export function openSqlite(file: string): Engine {
         },
       };
     },
+    emptyLog: () => emptyLog(writer),
     async close() {
       [...spare, reader, writer].forEach(({ handle }) => handle.close());
     },

@@ -11,6 +11,9 @@ import type { StoredReplyRow } from './tables';
 const KEPT_MS = 7 * DAY_MS;
 const MAX_KEY_LENGTH = 255;
 
+/** What is left of a reply that told of a member since deleted. */
+export const ERASED_REPLY = '';
+
 const findReply = statement((db, { id }: { id: string }) =>
   db
     .selectFrom('storedReplies')
@@ -38,6 +41,12 @@ async function writeOnce<Result>(
       throw brokenRule(
         'key_reused',
         'This Idempotency-Key was used for a different request',
+      );
+    }
+    if (stored.reply === ERASED_REPLY) {
+      throw brokenRule(
+        'reply_erased',
+        'This was already done. Its answer went with a deleted account',
       );
     }
     return JSON.parse(stored.reply) as Result;

@@ -14,7 +14,7 @@ import { readPage } from '../../db/page';
 import { brokenRule, forbidden, found } from '../../refusal';
 import type { Unit, View } from '../../services';
 import { getAircraft } from '../fleet/aircraft';
-import { getUser } from '../people/users';
+import { getAccount } from '../people/users';
 import { announce } from './announce';
 import { touchWholeCalendar } from './calendarVersions';
 import { listOpenBookings } from './displacement';
@@ -46,7 +46,7 @@ export async function createBlock(
   if (row.aircraftId) {
     await getAircraft(unit, row.aircraftId);
   }
-  const person = row.instructorId && (await getUser(unit, row.instructorId));
+  const person = row.instructorId && (await getAccount(unit, row.instructorId));
   if (person && person.role !== 'instructor') {
     throw brokenRule('instructor_inactive', 'This person is not an instructor');
   }

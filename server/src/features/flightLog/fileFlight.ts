@@ -13,7 +13,7 @@ import { newId } from '../../db/ids';
 import { brokenRule, refuseIf, type Refusal } from '../../refusal';
 import type { Unit } from '../../services';
 import { getAircraft } from '../fleet/aircraft';
-import { getUser } from '../people/users';
+import { getAccount } from '../people/users';
 import { requireExercise } from '../training/exercises';
 import { requireRightToTeach } from '../training/ownStudents';
 import { markCompleted, refreshProgress } from '../training/progress';
@@ -106,7 +106,7 @@ export async function fileUnbookedFlight(
   { userId, aircraftId, date, ...report }: UnbookedFlight,
 ): Promise<LogEntry> {
   await requireRightToTeach(unit, actor, userId);
-  await getUser(unit, userId);
+  await getAccount(unit, userId);
   await getAircraft(unit, aircraftId);
   refuseIf(findFlightDateProblem(date, dateIn(unit.now, unit.school.timeZone)));
   const flight = { userId, aircraftId, date, bookingId: null };

@@ -23,3 +23,7 @@ export async function queueMail(
 export async function dropMail({ db }: Unit, id: string): Promise<void> {
   await db.deleteFrom('mail').where('id', '=', id).execute();
 }
+
+export async function dropMailTo({ db }: Unit, userId: string): Promise<void> {
+  await db.deleteFrom('mail').where('userId', '=', userId).execute();
+}

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { newId } from '../../db/ids';
+import { redactColumn, type Redact } from '../../db/redactColumn';
 import type { Unit } from '../../services';
 
 /** Spelled as in the partial index `notifications_by_post`. */
@@ -41,4 +42,17 @@ export async function removePostNotices(
     .where(IS_NEWS)
     .where('refId', '=', postId)
     .execute();
+}
+
+export function redactPostNotices({ db }: Unit, redact: Redact): Promise<void> {
+  return redactColumn(
+    db,
+    {
+      table: 'notifications',
+      column: 'detail',
+      keys: ['refId'],
+      where: IS_NEWS,
+    },
+    detail => JSON.stringify({ title: redact(JSON.parse(detail).title) }),
+  );
 }

@@ -7,12 +7,15 @@ import { cancelCodes } from '../auth/codes';
 import { endSessions } from '../auth/sessions';
 import { touchWholeCalendar } from '../booking/calendarVersions';
 import { announceWithdrawal } from '../booking/displacement';
-import { getUser, requireFreeEmail } from './users';
+import { getAccount, requireFreeEmail } from './users';
 
 const serves = (user: User, role: User['role']): boolean =>
   user.active && user.role === role;
 
-async function requireOtherStaff({ db }: View, id: string): Promise<void> {
+export async function requireOtherStaff(
+  { db }: View,
+  id: string,
+): Promise<void> {
   const other = await db
     .selectFrom('users')
     .select('id')
@@ -34,7 +37,7 @@ export async function changeUser(
   id: string,
   changes: UserChanges,
 ): Promise<User> {
-  const before = await getUser(unit, id);
+  const before = await getAccount(unit, id);
   const merged = { ...before, ...changes };
   const after: User = { ...merged, phone: merged.phone || null };
   if (serves(before, 'staff') && !serves(after, 'staff')) {

@@ -22,7 +22,7 @@ function matching(
   { db }: View,
   { search, role }: UserQuery,
 ): SelectQueryBuilder<Tables, 'users', UserRow> {
-  let query = db.selectFrom('users').selectAll();
+  let query = db.selectFrom('users').selectAll().where('erasedAt', 'is', null);
   if (role) {
     query = query.where('role', '=', role);
   }

@@ -11,7 +11,7 @@ import type { Feature } from '../../http/api';
 import { hashPassword } from '../auth/passwords';
 import { changeUser } from './changeUser';
 import { listMembersFor, listUsers } from './lists';
-import { createUser, getUser } from './users';
+import { createUser, getAccount } from './users';
 
 export const peopleRoutes: Feature = (api, services) => {
   api.get(
@@ -91,7 +91,7 @@ export const peopleRoutes: Feature = (api, services) => {
         response: { 200: userSchema },
       },
     },
-    async ({ params }) => getUser(await services.view(), params.id),
+    async ({ params }) => getAccount(await services.view(), params.id),
   );
 
   api.patch(

@@ -13,6 +13,8 @@ export interface UserRow {
   passwordHash: string | null;
   active: Flag;
   createdAt: number;
+  /** When the account was deleted, leaving this row anonymous. */
+  erasedAt: number | null;
 }
 
 declare module '../../db/tables' {

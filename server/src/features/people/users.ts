@@ -27,6 +27,12 @@ export async function getUser({ db }: View, id: string): Promise<User> {
   return toUser(found(await selectUser.first(db, { id }), 'member'));
 }
 
+/** Like `getUser`, but a deleted account, which only history may name, is not found. */
+export async function getAccount({ db }: View, id: string): Promise<User> {
+  const row = await selectUser.first(db, { id });
+  return toUser(found(row?.erasedAt === null ? row : undefined, 'member'));
+}
+
 export function findUserByEmail(
   { db }: View,
   email: string,
@@ -77,6 +83,7 @@ export async function createUser(
     passwordHash,
     active: 1,
     createdAt: unit.now,
+    erasedAt: null,
   };
   await unit.db.insertInto('users').values(row).execute();
   return toUser(row);

@@ -6,7 +6,7 @@ import {
 } from '@flight-school/domain/training';
 import { brokenRule, found, refuseIf } from '../../refusal';
 import type { Unit } from '../../services';
-import { getUser } from '../people/users';
+import { getAccount } from '../people/users';
 import { assignStudent, requireRightToTeach } from './ownStudents';
 import { markCompleted, reopenExercise } from './progress';
 import { listProgress, readTraining } from './record';
@@ -17,7 +17,7 @@ export async function tickExercise(
   { userId, exerciseId, completed }: Tick,
 ): Promise<Training> {
   await requireRightToTeach(unit, actor, userId);
-  const member = await getUser(unit, userId);
+  const member = await getAccount(unit, userId);
   const exercise = found(
     (await listProgress(unit, userId)).find(({ id }) => id === exerciseId),
     'exercise',
@@ -37,13 +37,13 @@ export async function assignInstructors(
   userId: string,
   instructorIds: string[],
 ): Promise<Training> {
-  const member = await getUser(unit, userId);
+  const member = await getAccount(unit, userId);
   await unit.db
     .deleteFrom('assignments')
     .where('studentId', '=', userId)
     .execute();
   for (const id of instructorIds) {
-    const { role, active } = await getUser(unit, id);
+    const { role, active } = await getAccount(unit, id);
     if (role !== 'instructor' || !active || id === userId) {
       throw brokenRule(
         'not_assignable',

@@ -8,7 +8,7 @@ import type {
 import { newId } from '../../db/ids';
 import { brokenRule, found, Refusal } from '../../refusal';
 import type { Unit, View } from '../../services';
-import { getUser } from '../people/users';
+import { getAccount } from '../people/users';
 import { listPackages, toPackage } from './funds';
 import { post, settleDebt, type Account } from './ledger';
 
@@ -35,7 +35,7 @@ export async function addPackage(
   actor: Actor,
   input: NewPackage,
 ): Promise<HourPackage> {
-  const { id: userId } = await getUser(unit, input.userId);
+  const { id: userId } = await getAccount(unit, input.userId);
   const today = dateIn(unit.now, unit.school.timeZone);
   const purchasedAt = input.purchasedAt ?? today;
   const expiresOn = input.expiresOn ?? null;

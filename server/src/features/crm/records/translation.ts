@@ -47,6 +47,7 @@ const LINKS: Link[] = [
         .selectFrom('users')
         .select(['id', 'email as theirs'])
         .where(by === 'id' ? by : 'email', 'in', values)
+        .where('erasedAt', 'is', null)
         .execute(),
   },
 ];
