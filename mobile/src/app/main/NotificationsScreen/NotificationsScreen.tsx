@@ -36,7 +36,9 @@ export function NotificationsScreen({
     }
     if (kind === 'document_expiry') {
       navigation.navigate('Document', { id: refId });
-    } else if (kind !== 'news') {
+    } else if (kind === 'news') {
+      navigation.navigate('Post', { id: refId });
+    } else {
       navigation.navigate('BookingDetail', { id: refId });
     }
   }

@@ -42,7 +42,7 @@ export function Figures(): ReactElement {
   const news = {
     icon: 'newspaper-variant-outline',
     tone: 'violet',
-    onPress: () => navigation.navigate('Notifications'),
+    onPress: () => navigation.navigate('News'),
   } as const;
 
   return useUser().role === 'staff' ? (

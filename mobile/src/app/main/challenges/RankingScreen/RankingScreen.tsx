@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Badge, ListRow, ListScreen, Text } from '../../../../components';
+import { useRead } from '../../../../hooks/useRead';
+import { readRanking } from '../../../../services/challenges/challengeService';
+import { useT } from '../../../../translation/useT';
+import { OwnStanding } from '../components/OwnStanding';
+
+export function RankingScreen(): ReactElement {
+  const t = useT();
+  const query = useRead(readRanking());
+  const ranking = query.data;
+  return (
+    <ListScreen
+      query={query}
+      items={ranking?.standings ?? []}
+      keyOf={({ rank }) => String(rank)}
+      header={
+        ranking && (
+          <>
+            <OwnStanding ranking={ranking} />
+            <Text variant="note">
+              {t('challenges.ranking.rules', ranking.season)}
+            </Text>
+          </>
+        )
+      }
+      renderItem={({ rank, name, points, own }) => (
+        <ListRow
+          lit={own}
+          title={`${rank}. ${name}`}
+          right={
+            <>
+              {own && <Badge tone="accent" label={t('challenges.you')} />}
+              <Text variant="strong">
+                {t('challenges.pointsShort', { points })}
+              </Text>
+            </>
+          }
+        />
+      )}
+      empty={{
+        icon: 'podium',
+        title: t('challenges.ranking.empty'),
+        message: t('challenges.ranking.hint'),
+      }}
+    />
+  );
+}
