@@ -1,5 +1,7 @@
+import { DELETED_MEMBER } from '@flight-school/domain/deletion';
 import { problemSchema } from '@flight-school/domain/problem';
 import axios, { type AxiosError, type AxiosResponse } from 'axios';
+import { t } from 'i18next';
 import type { z } from 'zod';
 import { serverUrl } from '../platform/serverUrl';
 import { serverNow, setOnline, useConnection } from '../store/connection';
@@ -59,7 +61,20 @@ export function authHeaders(): { Authorization?: string } {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-export const client = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
+/** Done once here, since any reply can name a deleted person, in a field or within text. */
+const wordDeletedMembers = (body: unknown): unknown =>
+  typeof body === 'string' && body.includes(DELETED_MEMBER)
+    ? body.replaceAll(DELETED_MEMBER, t('deletion.member'))
+    : body;
+
+export const client = axios.create({
+  baseURL: serverUrl,
+  timeout: TIMEOUT_MS,
+  transformResponse: [
+    wordDeletedMembers,
+    axios.defaults.transformResponse ?? [],
+  ].flat(),
+});
 
 function noteAnswer({ headers, status }: AxiosResponse): void {
   if (status < 500) {

@@ -16,6 +16,7 @@ const HISTORY = [
   'ledger',
   'logEntries',
   'logRevisions',
+  'occupancy',
   'packages',
   'posts',
   'users',
@@ -64,10 +65,8 @@ onBothEngines('deleting an account', open => {
         ).length,
       );
       expect(after.reservations).toEqual([]);
-      // A completed flight keeps its time.
-      const { occupancy, ...others } = after;
-      const pointingAtLeaver = Object.keys(others).filter(table =>
-        JSON.stringify(others[table]).includes(leaver.id),
+      const pointingAtLeaver = Object.keys(after).filter(table =>
+        JSON.stringify(after[table]).includes(leaver.id),
       );
       expect(HISTORY).toEqual(expect.arrayContaining(pointingAtLeaver));
     },

@@ -1,5 +1,6 @@
 import { searchKey } from '@flight-school/domain/fields';
 import { randomUUID } from 'node:crypto';
+import { onTestFinished } from 'vitest';
 import { digest } from '../../src/digest';
 import {
   identifyQuestions,
@@ -7,6 +8,7 @@ import {
 } from '../../src/features/theory/saveQuestions';
 import { readEveryRow } from '../support/everyRow';
 import { dual, solo, withFlyers } from '../support/flying';
+import { startMailbox } from '../support/mailbox';
 import { PDF, upload } from '../support/sampleFiles';
 
 export const LEAVER = {
@@ -31,7 +33,9 @@ export const namesLeaver = value =>
 
 /** Each `table.column` that names the member, the CRM's own records aside. */
 export async function findTraces({ database }) {
-  const { crmRecords, crmEdits, ...tables } = await readEveryRow(database);
+  const tables = await readEveryRow(database);
+  delete tables.crmRecords;
+  delete tables.crmEdits;
   const places = Object.entries(tables).flatMap(([table, rows]) =>
     rows.flatMap(row =>
       Object.keys(row)
@@ -186,8 +190,9 @@ async function plantForRole(school, leaver) {
 
 /** A school where the member's name, e-mail address and phone are in all that the API lets them into. */
 export async function schoolFullOf(role, openSchool) {
-  // Nothing listens in these tests, so mail stays in its queue.
-  const env = { SMTP_URL: 'smtp://127.0.0.1:1', MAIL_FROM: 'a@school.example' };
+  // Background jobs do not run in these tests, so mail stays in its queue.
+  const { env, close } = await startMailbox();
+  onTestFinished(close);
   const school = await withFlyers(openSchool({ env }));
   const staff = keyed(school.staff);
   const { id } = await staff.post('/staff/users', { ...LEAVER, role });

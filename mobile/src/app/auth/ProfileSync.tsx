@@ -21,7 +21,8 @@ export function ProfileSync(): null {
     persist: false,
     refetchInterval: MINUTE_MS,
   });
-  const save = useWrite(changeProfile, { refreshes: ['/me'] });
+  // Everything is read again, since replies word a deleted member's name.
+  const save = useWrite(changeProfile);
 
   const adoptProfile = useEffectEvent(() => {
     if (profile) {
