@@ -4,7 +4,10 @@ const ODOO_TESTS = 'server/test/odoo/**/*.test.ts';
 
 export default defineConfig({
   test: {
-    globalSetup: 'server/test/support/globalSetup.ts',
+    globalSetup: [
+      'server/test/support/postgresSetup.ts',
+      'server/test/support/commandSetup.ts',
+    ],
     projects: [
       {
         test: {

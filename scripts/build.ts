@@ -11,13 +11,14 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import manifest from '../package.json';
+import { bundleServer } from './bundleServer';
 import { run } from './run';
 
 const SHARED_SOURCES = [
   'package.json',
   'package-lock.json',
   'scripts/build.ts',
+  'scripts/bundleServer.ts',
   'domain/src',
 ];
 
@@ -47,32 +48,8 @@ async function buildIfStale(
   writeFileSync(stamp, digest);
 }
 
-async function buildServer(): Promise<void> {
-  const { build } = await import('esbuild');
-  for (const file of readdirSync('dist').filter(name => name.endsWith('.js'))) {
-    rmSync(join('dist', file));
-  }
-  await build({
-    entryPoints: { 'flight-school': 'server/src/cli/main.ts' },
-    outdir: 'dist',
-    bundle: true,
-    // Each command is a dynamic import, and loads only its own code.
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20.19',
-    // Only native modules are installed beside the bundle.
-    external: Object.keys(manifest.dependencies),
-    banner: {
-      js: `import { createRequire as requireFrom } from 'node:module';
-const require = requireFrom(import.meta.url);`,
-    },
-    logLevel: 'warning',
-  });
-}
-
 mkdirSync('dist', { recursive: true });
-await buildIfStale('server', ['server/src'], buildServer);
+await buildIfStale('server', ['server/src'], () => bundleServer('dist'));
 await buildIfStale(
   'app',
   [

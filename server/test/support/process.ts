@@ -2,11 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const COMMAND = [
-  '--import',
-  import.meta.resolve('tsx'),
-  fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
-];
+const SOURCE = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+// Vitest's global setup bundles the command, which then starts many times faster.
+const COMMAND = process.env.TEST_COMMAND
+  ? [process.env.TEST_COMMAND]
+  : ['--import', import.meta.resolve('tsx'), SOURCE];
 
 function launch(nodeArgs, env) {
   const child = spawn(process.execPath, nodeArgs, {

@@ -94,16 +94,14 @@ export async function readCalendarContent(
   // Like rows next to each other compress best.
   bookings.sort((a, b) => compare(a.start, b.start) || compare(a.end, b.end));
 
-  const blocks = (await listBlocksDuring(view, span))
-    .map(toBlock)
-    .map(block =>
-      withNames
-        ? block
-        : {
-            ...block,
-            reason: block.instructorId ? null : block.reason,
-            createdById: null,
-          },
-    );
+  const blocks = (await listBlocksDuring(view, span)).map(toBlock).map(block =>
+    withNames
+      ? block
+      : {
+          ...block,
+          reason: block.instructorId ? null : block.reason,
+          createdById: null,
+        },
+  );
   return { shared: { bookings, busy, blocks }, byMember, validUntil };
 }

@@ -20,11 +20,9 @@ const bumpDay = statement((db, { day }: { day: number }) =>
     .insertInto('calendarVersions')
     .values({ day, version: 1 })
     .onConflict(conflict =>
-      conflict
-        .column('day')
-        .doUpdateSet(eb => ({
-          version: eb('calendarVersions.version', '+', 1),
-        })),
+      conflict.column('day').doUpdateSet(eb => ({
+        version: eb('calendarVersions.version', '+', 1),
+      })),
     ),
 );
 
