@@ -135,7 +135,8 @@ onBothEngines('reading the CRM', open => {
     all.forEach(name => rig.crm.add('lead', aLead({ name })));
     let pages = 0;
     rig.crm.mishaps.always = (perform, { entity }) => {
-      if (entity === 'lead' && ++pages === 2) {
+      // The third page is asked for when the first is stored and the second is not.
+      if (entity === 'lead' && ++pages === 3) {
         rig.restartServer();
       }
       return perform();

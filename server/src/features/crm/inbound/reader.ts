@@ -2,7 +2,7 @@ import { entitySchema, type Entity } from '@flight-school/domain/crmRecords';
 import type { Failure } from '@flight-school/domain/crmSync';
 import { HOUR_MS, MINUTE_MS } from '@flight-school/domain/time';
 import type { Services, Unit, View } from '../../../services';
-import { CrmFault, CrmRefusal } from '../connector';
+import { CrmFault, CrmRefusal, type ChangePage } from '../connector';
 import type { CrmLink } from '../link';
 import { hurryOutbox, queueUnsentRecords } from '../outbox/backlog';
 import { inBatches } from '../records/batches';
@@ -133,27 +133,41 @@ export class CrmReader {
     entity: Entity,
     from: string | null,
   ): Promise<boolean> {
-    let page = { cursor: from, more: true };
     let readAgain = false;
     let sawRemoval = false;
-    while (page.more) {
-      if (this.stopped) {
-        throw new CrmFault('unavailable', 'The server is stopping');
+    let coming = this.fetchPage(entity, from);
+    for (;;) {
+      const { seq, rows, cursor, more } = await coming;
+      if (more) {
+        // The CRM works on the next page while we store this one. Its failure is met at the next await.
+        coming = this.fetchPage(entity, cursor);
+        coming.catch(() => null);
       }
-      const { seq } = await readState(this.services.database.read);
       const reading = { installation: pass.installation, entity, seq };
-      const listed = await this.link.connector.listChanges(entity, page.cursor);
-      for (const rows of inBatches(listed.rows)) {
-        const findings = await ingest(this.services, reading, rows);
+      for (const batch of inBatches(rows)) {
+        const findings = await ingest(this.services, reading, batch);
         readAgain ||= findings.readAgain;
         sawRemoval ||= findings.sawRemoval;
       }
-      page = listed;
+      if (!more) {
+        if (!readAgain) {
+          pass.cursors = { ...pass.cursors, [entity]: cursor };
+        }
+        return sawRemoval;
+      }
     }
-    if (!readAgain) {
-      pass.cursors = { ...pass.cursors, [entity]: page.cursor };
+  }
+
+  /** A page, with our sequence number from before it was asked for. */
+  private async fetchPage(
+    entity: Entity,
+    cursor: string | null,
+  ): Promise<ChangePage & { seq: number }> {
+    if (this.stopped) {
+      throw new CrmFault('unavailable', 'The server is stopping');
     }
-    return sawRemoval;
+    const { seq } = await readState(this.services.database.read);
+    return { seq, ...(await this.link.connector.listChanges(entity, cursor)) };
   }
 
   /** Resolves with the halt that stands afterwards. */
