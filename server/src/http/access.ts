@@ -4,8 +4,9 @@ import { findSessionUser } from '../features/auth/sessions';
 import { forbidden, Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { Access, Api } from './api';
+import { limitRate } from './rateLimit';
 
-const STAFF_AREA = /^\/staff(\/|$)/;
+const STAFF_AREA = /^\/staff([/?]|$)/;
 
 const unauthorized = (): Refusal =>
   new Refusal(401, { code: 'unauthorized', message: 'Sign in to continue' });
@@ -20,7 +21,7 @@ function accessFor(request: FastifyRequest): Access {
 }
 
 /** Makes every route of `api` state who may call it, and enforces that. */
-export function guardRoutes(api: Api, services: Services): void {
+export async function guardRoutes(api: Api, services: Services): Promise<void> {
   api.addHook('onRoute', route => {
     const stated = route.schema?.['x-access'];
     const access: Access | undefined = STAFF_AREA.test(route.url)
@@ -47,11 +48,17 @@ export function guardRoutes(api: Api, services: Services): void {
   });
 
   api.addHook('onRequest', async request => {
+    if (accessFor(request) !== 'guest') {
+      request.caller = await findSessionUser(services, tokenOf(request));
+    }
+  });
+  // Before the check, so that refused requests count too.
+  await limitRate(api, services.settings.RATE_LIMIT);
+  api.addHook('onRequest', async request => {
     const access = accessFor(request);
     if (access === 'guest') {
       return;
     }
-    request.caller = await findSessionUser(services, tokenOf(request));
     const { role } = request.user;
     if (access !== 'member' && !access.includes(role)) {
       throw forbidden('Your role does not allow this');

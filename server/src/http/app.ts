@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
@@ -10,11 +9,11 @@ import {
 import { z } from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
 import { FEATURES } from '../features';
-import { notFound, tooManyRequests } from '../refusal';
+import { notFound } from '../refusal';
 import type { Services } from '../services';
 import { guardRoutes } from './access';
 import type { Api } from './api';
-import { answerError } from './errors';
+import { answerClientError, answerError } from './errors';
 import { enableWrites } from './idempotency';
 import { serveWebApp } from './webApp';
 
@@ -31,17 +30,10 @@ async function addApi(api: Api, services: Services): Promise<void> {
     });
     done();
   });
-  guardRoutes(api, services);
+  await guardRoutes(api, services);
   enableWrites(api, services);
   api.setNotFoundHandler(() => {
     throw notFound('route');
-  });
-  await api.register(rateLimit, {
-    max: services.settings.RATE_LIMIT,
-    timeWindow: '1 minute',
-    keyGenerator: request => request.caller?.id ?? request.ip,
-    errorResponseBuilder: (_request, { after }) =>
-      tooManyRequests(`Too many requests. Try again in ${after}`),
   });
   await api.register(swagger, {
     openapi: {
@@ -54,7 +46,8 @@ async function addApi(api: Api, services: Services): Promise<void> {
   });
   api.addHook('preValidation', (request, reply, done) => {
     const { schema } = request.routeOptions;
-    request.body ??= schema?.body && {};
+    // A body that no schema checks must reach nothing.
+    request.body = schema?.body && (request.body ?? {});
     if (Object.hasOwn(schema?.response ?? {}, 201)) {
       reply.code(201);
     }
@@ -98,7 +91,9 @@ export async function buildApp(
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
+    clientErrorHandler: answerClientError,
   });
+  server.removeContentTypeParser('text/plain');
   server.setErrorHandler(answerError);
   if (LOG_LEVEL === 'debug') {
     // The route's pattern, never the address or body, which can hold secrets.

@@ -7,8 +7,9 @@ import { idParamsSchema } from '@flight-school/domain/fields';
 import type { FastifyRequest } from 'fastify';
 import { buffer } from 'node:stream/consumers';
 import { digest } from '../../digest';
-import type { Feature } from '../../http/api';
+import type { Api, Feature } from '../../http/api';
 import { invalid, Refusal } from '../../refusal';
+import type { Services } from '../../services';
 import { getOwnDocument } from './documents';
 import { attachFile, checkFile, detachFile, readFile } from './files';
 
@@ -37,7 +38,7 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   return content;
 }
 
-export const documentFileRoutes: Feature = async (api, services) => {
+async function addUploadRoute(api: Api, services: Services): Promise<void> {
   await api.register(multipart, {
     limits: { fileSize: MAX_FILE_BYTES, parts: 10, fieldSize: 1024 },
     throwFileSizeLimit: false,
@@ -63,6 +64,11 @@ export const documentFileRoutes: Feature = async (api, services) => {
       return request.write(unit => attachFile(unit, user, params.id, file));
     },
   );
+}
+
+export const documentFileRoutes: Feature = async (api, services) => {
+  // In a scope of its own, or every route would take a form for an empty body.
+  await api.register(scope => addUploadRoute(scope, services));
 
   api.get(
     '/documents/:id/file',
