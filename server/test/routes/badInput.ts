@@ -33,10 +33,17 @@ function describeArea(engine, samples) {
   let stage;
   let operations;
   let readTables;
+  let ids;
   beforeAll(async () => {
     stage = await openStage({ engine, now: MONDAY });
     operations = await readOperations(stage.guest);
     readTables = await watchTables(stage);
+    ids = [
+      await stage.addAircraft(),
+      await stage.addPerson('pilot'),
+      await stage.addPerson('instructor'),
+      stage.exercise,
+    ].map(({ id }) => id);
   });
   afterAll(() => stage.close());
 
@@ -48,7 +55,11 @@ function describeArea(engine, samples) {
     const request = await prepare();
     const before = await readTables();
     const faults = [];
-    for (const [label, change] of spoilingChanges(route, operations[route], request)) {
+    for (const [label, change] of spoilingChanges(
+      route,
+      operations[route],
+      request,
+    )) {
       const reply = await send(stage, route, caller, change(request));
       if (!isRefusal(reply) || [401, 429].includes(reply.status)) {
         faults.push(described(label, reply));
@@ -65,17 +76,20 @@ function describeArea(engine, samples) {
   async function survivesOdd(route, sample, random) {
     const { caller, prepare } = userOf(sample);
     const isWrite = !route.startsWith('GET');
-    const ids = ['aircraft', 'exercise', 'pilot', 'instructor'].map(
-      part => stage[part].id,
-    );
     let request = await prepare();
     let before = isWrite && (await readTables());
-    const changes = oddChanges(route, operations[route], request, { random, ids });
+    const changes = oddChanges(route, operations[route], request, {
+      random,
+      ids,
+    });
     const faults = [];
-    for (const [label, change] of isWrite ? drawn(changes, ODD_WRITES, random) : changes) {
+    for (const [label, change] of isWrite
+      ? drawn(changes, ODD_WRITES, random)
+      : changes) {
       const reply = await send(stage, route, caller, change(request));
       if (reply.status >= 300) {
-        const isClean = !isWrite || isDeepStrictEqual(await readTables(), before);
+        const isClean =
+          !isWrite || isDeepStrictEqual(await readTables(), before);
         if (!isRefusal(reply) || !isClean) {
           faults.push(described(label, reply));
         }
@@ -91,12 +105,15 @@ function describeArea(engine, samples) {
   const routes = Object.entries(samples);
   test.each(routes)('%s refuses malformed input', refusesMalformed);
   const random = seededRandom(SEED);
-  test.each(routes)('%s accepts or cleanly refuses odd input', (route, sample) =>
-    survivesOdd(route, sample, random),
+  test.each(routes)(
+    '%s accepts or cleanly refuses odd input',
+    (route, sample) => survivesOdd(route, sample, random),
   );
 
   test('what was accepted can still be read', async () => {
-    for (const [route, sample] of routes.filter(([name]) => name.startsWith('GET'))) {
+    for (const [route, sample] of routes.filter(([name]) =>
+      name.startsWith('GET'),
+    )) {
       for (const { caller, prepare } of usersOf(stage, sample)) {
         const reply = await send(stage, route, caller, await prepare());
         expect(reply.status, route).toBe(200);
@@ -109,7 +126,8 @@ function describeArea(engine, samples) {
 export function describeBadInput(engine) {
   describe
     .skipIf(engine === 'postgres' && !hasPostgres)
-    .each(Object.entries(AREAS))(`bad input: %s (${engine})`, (_area, samples) =>
-    describeArea(engine, samples),
+    .each(Object.entries(AREAS))(
+    `bad input: %s (${engine})`,
+    (_area, samples) => describeArea(engine, samples),
   );
 }

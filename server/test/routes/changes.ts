@@ -90,7 +90,9 @@ export function spoilingChanges(route, operation, request) {
         ...(parameter.in === 'path' ? ['unknown', 'a/b', 'ż', "'"] : []),
       ].map(value => inUrl(parameter, value)),
     ),
-    ...parameters.filter(({ in: place }) => place === 'query').map(twiceInQuery),
+    ...parameters
+      .filter(({ in: place }) => place === 'query')
+      .map(twiceInQuery),
   ];
 }
 

@@ -1,8 +1,13 @@
 import { HOUR_MS } from '@flight-school/domain/time';
 import { randomUUID } from 'node:crypto';
 import { seedSyllabus } from '../../src/demo/syllabus';
+import {
+  identifyQuestions,
+  saveQuestions,
+} from '../../src/features/theory/saveQuestions';
 import { startMailbox } from '../support/mailbox';
 import { startSchool } from '../support/school';
+import { aChallenge, aPost } from './samples/study';
 
 /** Lets each guest of the samples come from an address of their own. */
 export const BEHIND_PROXY = { TRUST_PROXY: '127.0.0.1' };
@@ -10,6 +15,12 @@ export const BEHIND_PROXY = { TRUST_PROXY: '127.0.0.1' };
 const FIRST_FREE_DAY = 10;
 // Light in Warsaw all year round.
 const DAYLIGHT = ['09:00', '10:00', '11:00', '12:00', '13:00', '14:00'];
+const QUESTION = {
+  subject: 'Air law',
+  text: 'Which way do two aircraft turn when they meet head-on?',
+  options: ['Right', 'Left', 'Up', 'Down'],
+  correctIndex: 0,
+};
 
 function counter() {
   let count = 0;
@@ -50,6 +61,7 @@ export async function setStage(school, cast = {}) {
     instructorIds: [people.teacher.id],
   });
   await school.services.write(seedSyllabus);
+  await school.services.write(unit => saveQuestions(unit, [QUESTION]));
   await school.addAircraft({ intro: true });
 
   const serial = counter();
@@ -60,6 +72,9 @@ export async function setStage(school, cast = {}) {
     ...people,
     aircraft: await school.addAircraft(),
     exercise: (await school.staff.ok.get('/directory')).exercises[0],
+    questionId: identifyQuestions([QUESTION])[0].id,
+    post: await aPost(school),
+    challenge: await aChallenge(school),
     serial,
     newEmail: () => `person${serial()}@mail.example`,
     newAddress: () => `2001:db8:${serial().toString(16)}::1`,
@@ -86,9 +101,9 @@ export async function openStage({ env, ...options }) {
     ...options,
   });
   return {
- ...(await setStage(school)),
- close: () => school.close().then(mailbox.close),
- };
+    ...(await setStage(school)),
+    close: () => school.close().then(mailbox.close),
+  };
 }
 
 /** The operations of the OpenAPI document, by names such as `GET /log/{id}`. */

@@ -22,7 +22,12 @@ const aLesson = (stage, member) => book(stage, member, stage.freeHour());
 /** A student's lesson, or a licensed member's hire, that has ended. */
 const aFlownBooking = (stage, member) =>
   stage.inThePast(span =>
-    book(stage, member, span, LICENSED.includes(member.role) ? null : undefined),
+    book(
+      stage,
+      member,
+      span,
+      LICENSED.includes(member.role) ? null : undefined,
+    ),
   );
 
 const blockOf = (stage, member) => ({
@@ -32,7 +37,10 @@ const blockOf = (stage, member) => ({
 });
 
 const aRange = (stage, member) =>
-  (member.role === 'student' ? member : stage.student).ok.post('/availability', stage.freeHour());
+  (member.role === 'student' ? member : stage.student).ok.post(
+    '/availability',
+    stage.freeHour(),
+  );
 
 export const bookingSamples = {
   'GET /calendar': {
@@ -45,7 +53,11 @@ export const bookingSamples = {
       list,
     })),
   },
-  'GET /bookings/defaults': { who: MEMBERS, others: TEACHING, make: aboutMember },
+  'GET /bookings/defaults': {
+    who: MEMBERS,
+    others: TEACHING,
+    make: aboutMember,
+  },
   'POST /bookings': {
     who: MEMBERS,
     others: TEACHING,

@@ -73,7 +73,9 @@ export const dailySamples = {
     who: MEMBERS,
     make: () => ({ body: { bookingEmails: false, documentReminders: true } }),
     undo: (stage, _reply, caller) =>
-      caller.ok.patch('/notifications/preferences', { documentReminders: true }),
+      caller.ok.patch('/notifications/preferences', {
+        documentReminders: true,
+      }),
   },
 
   'GET /weather/metar': {

@@ -3,12 +3,14 @@ import { bookingSamples } from './booking';
 import { dailySamples } from './daily';
 import { hoursSamples } from './hours';
 import { officeSamples } from './office';
+import { studySamples } from './study';
 
 /**
  * Every route, by area. The rights come from the school's rules, not from `x-access`.
  *
  * - `who` may call it, on a record of their own where the route has records.
  * - `others` may call it on a record of another student, whose instructor is `teacher`.
+ * - `shared` says instead that the record in the path belongs to no member.
  * - `make(stage, member)` prepares fresh records of `member`, and returns a valid
  *   request: `{ params, query, body, file, headers, token }`.
  * - `status` is that of success, where it is not 200.
@@ -20,6 +22,7 @@ export const AREAS = {
   booking: bookingSamples,
   hours: hoursSamples,
   daily: dailySamples,
+  study: studySamples,
   office: officeSamples,
 };
 
