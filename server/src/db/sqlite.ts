@@ -6,6 +6,7 @@ import {
   queryBuilderOver,
   type Engine,
   type RunSql,
+  type SqlResult,
 } from './engine';
 import type { Db } from './tables';
 
@@ -44,21 +45,42 @@ function openHandle(file: string): Sqlite.Database {
   return handle;
 }
 
+type Prepared = (parameters: readonly unknown[]) => SqlResult;
+
+function prepare(handle: Sqlite.Database, sql: string): Prepared {
+  const statement = handle.prepare<[readonly unknown[]], unknown[]>(sql);
+  if (!statement.reader) {
+    return parameters => ({
+      rows: [],
+      changes: statement.run(parameters).changes,
+    });
+  }
+  // The driver makes arrays much faster than objects.
+  statement.raw();
+  let names: string[] = [];
+  function toRow(values: unknown[]): object {
+    // On the first row, and when a migration has widened a `select *`.
+    if (values.length !== names.length) {
+      names = statement.columns().map(column => column.name);
+    }
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  }
+  return parameters => {
+    const rows = statement.all(parameters).map(toRow);
+    return { rows, changes: rows.length };
+  };
+}
+
 function connect(file: string): Connection {
   const handle = explainingOutage(() => openHandle(file));
-  const prepared = new LRUCache<string, Sqlite.Statement>({
+  const prepared = new LRUCache<string, Prepared>({
     max: 400,
-    memoMethod: sql => handle.prepare(sql),
+    memoMethod: sql => prepare(handle, sql),
   });
   const run: RunSql = async (sql, parameters) =>
-    explainingOutage(() => {
-      const statement = prepared.memo(sql);
-      if (!statement.reader) {
-        return { rows: [], changes: statement.run(parameters).changes };
-      }
-      const rows = statement.all(parameters);
-      return { rows, changes: rows.length };
-    });
+    explainingOutage(() => prepared.memo(sql)(parameters));
   return {
     handle,
     db: queryBuilderOver(

@@ -1,11 +1,6 @@
 import { DAY_MS, HOUR_MS, toIso } from '@flight-school/domain/time';
 import { expect, test, vi } from 'vitest';
 import { eraseNotificationsOf } from '../../src/features/notifications/inbox';
-import {
-  markPostRead,
-  notifyAllOfPost,
-  removePostNotices,
-} from '../../src/features/notifications/postNotices';
 import { onBothEngines } from '../support/engines';
 
 const medical = expiresOn => ({
@@ -198,26 +193,23 @@ onBothEngines('notifications', open => {
           async person => (await person.ok.get('/notifications/unread')).news,
         ),
       );
-    for (const id of ['first', 'second']) {
-      await write(unit =>
-        notifyAllOfPost(unit, {
-          id,
-          title: "Hangar's open",
-          authorId: school.staff.id,
-        }),
-      );
-    }
+    const publish = () =>
+      school.staff.ok.post('/staff/posts', {
+        title: "Hangar's open",
+        body: 'Come in',
+      });
+    const [first, second] = [await publish(), await publish()];
     expect(await counts()).toEqual([2, 2, 0]);
-    await write(unit => markPostRead(unit, student.id, 'first'));
+    await student.ok.post(`/posts/${first.id}/read`);
     expect(await counts()).toEqual([1, 2, 0]);
-    await write(unit => removePostNotices(unit, 'second'));
+    await school.staff.ok.delete(`/staff/posts/${second.id}`);
     expect(await counts()).toEqual([0, 1, 0]);
 
     const [notice] = await inboxOf(instructor);
     expect(
       await instructor.ok.post(`/notifications/${notice.id}/read`),
     ).toMatchObject({
-      refId: 'first',
+      refId: first.id,
       detail: { title: "Hangar's open" },
       at: toIso(school.clock.now()),
     });
@@ -227,5 +219,36 @@ onBothEngines('notifications', open => {
         inbox => inbox.length,
       ),
     ).toEqual([0, 1]);
+  });
+
+  test('news and personal notices page as one list, and are marked read together', async () => {
+    const { school, student } = await withMembers();
+    const refIds = [];
+    for (let round = 0; round < 2; round++) {
+      school.clock.advance(HOUR_MS);
+      const post = await school.staff.ok.post('/staff/posts', {
+        title: 'News',
+        body: 'Text',
+      });
+      school.clock.advance(HOUR_MS);
+      const booking = await school.staff.ok.post('/bookings', {
+        userId: student.id,
+        aircraftId: (await school.addAircraft()).id,
+        ...school.span(10 + round, '10:00', '11:00'),
+      });
+      refIds.unshift(booking.id, post.id);
+    }
+    const first = await student.ok.get('/notifications?limit=3');
+    const rest = await student.ok.get(
+      `/notifications?cursor=${first.nextCursor}`,
+    );
+    expect([...first.items, ...rest.items].map(({ refId }) => refId)).toEqual(
+      refIds,
+    );
+
+    const unread = () => student.ok.get('/notifications/unread');
+    expect(await unread()).toEqual({ all: 4, news: 2 });
+    await student.ok.post('/notifications/read');
+    expect(await unread()).toEqual({ all: 0, news: 0 });
   });
 });

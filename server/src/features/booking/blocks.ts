@@ -17,7 +17,7 @@ import { getAircraft } from '../fleet/aircraft';
 import { getAccount } from '../people/users';
 import { announce } from './announce';
 import { touchWholeCalendar } from './calendarVersions';
-import { listOpenBookings } from './displacement';
+import { listOpenBookingsDuring } from './displacement';
 import type { BlockRow } from './tables';
 
 export const toBlock = (row: BlockRow): Block => ({
@@ -53,9 +53,9 @@ export async function createBlock(
   await unit.db.insertInto('blocks').values(row).execute();
   await touchWholeCalendar(unit);
 
-  const displaced = (await listOpenBookings(unit))
-    .filter(booking => blockHits(row, booking))
-    .sort((a, b) => a.start - b.start);
+  const displaced = (await listOpenBookingsDuring(unit, row)).filter(booking =>
+    blockHits(row, booking),
+  );
   for (const booking of displaced) {
     await announce(unit, booking, 'displaced', actor.id);
   }

@@ -29,7 +29,10 @@ async function save(unit: Unit, aircraft: Aircraft): Promise<Aircraft> {
   await unit.db
     .insertInto('aircraft')
     .values(row)
-    .onConflict(conflict => conflict.column('id').doUpdateSet(row))
+    // Rewriting the key would make SQLite scan every booking and log entry.
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet({ ...row, id: undefined }),
+    )
     .execute();
   return aircraft;
 }

@@ -1,15 +1,23 @@
 import type { Page, PageQuery } from '@flight-school/domain/fields';
 import type { Notification, Unread } from '@flight-school/domain/notifications';
 import { toIso } from '@flight-school/domain/time';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { readPage } from '../../db/page';
 import { statement } from '../../db/statement';
 import { found } from '../../refusal';
 import type { Unit, View } from '../../services';
+import { IS_NEWS } from './postNotices';
 import type { NotificationRow } from './tables';
 
 /** Spelled as in the partial index `notifications_unread`. */
 const IS_UNREAD = sql<boolean>`read = 0`;
+
+// Each half of an inbox has its own index, so a query takes one at a time.
+const personalOf = (userId: string): Expression<boolean> =>
+  sql`"userId" = ${userId} and kind <> 'news'`;
+const newsOf = (userId: string): Expression<boolean> =>
+  sql`"userId" = ${userId} and ${IS_NEWS} and "refId" in (select id from posts)`;
+const HALVES = [personalOf, newsOf];
 
 const toNotification = (row: NotificationRow): Notification => ({
   ...row,
@@ -22,32 +30,37 @@ export const listInbox = (
   { db }: View,
   userId: string,
   page: PageQuery,
-): Promise<Page<Notification>> =>
-  readPage(
-    db.selectFrom('notifications').selectAll().where('userId', '=', userId),
+): Promise<Page<Notification>> => {
+  const all = db.selectFrom('notifications').selectAll();
+  const inbox = all
+    .where(personalOf(userId))
+    .unionAll(all.where(newsOf(userId)));
+  return readPage(
+    db.selectFrom(inbox.as('inbox')).selectAll(),
     { by: { at: 'bigint', id: 'text' }, direction: 'desc' },
     page,
     toNotification,
   );
+};
 
-const selectUnread = statement((db, { userId }: { userId: string }) =>
-  db
+const selectUnread = statement((db, { userId }: { userId: string }) => {
+  const unread = db
     .selectFrom('notifications')
-    .select(({ fn }) => ['kind', fn.countAll<number>().as('count')])
-    .where('userId', '=', userId)
-    .where(IS_UNREAD)
-    .groupBy('kind'),
-);
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where(IS_UNREAD);
+  return db.selectNoFrom([
+    unread.where(personalOf(userId)).as('personal'),
+    unread.where(newsOf(userId)).as('news'),
+  ]);
+});
 
 export async function countUnread(
   { db }: View,
   userId: string,
 ): Promise<Unread> {
-  const kinds = await selectUnread.all(db, { userId });
-  return {
-    all: kinds.reduce((sum, { count }) => sum + count, 0),
-    news: kinds.find(({ kind }) => kind === 'news')?.count ?? 0,
-  };
+  const counts = await selectUnread.first(db, { userId });
+  const news = counts?.news ?? 0;
+  return { all: news + (counts?.personal ?? 0), news };
 }
 
 export async function markRead(
@@ -66,12 +79,14 @@ export async function markRead(
 }
 
 export async function markAllRead({ db }: Unit, userId: string): Promise<void> {
-  await db
-    .updateTable('notifications')
-    .set({ read: 1 })
-    .where('userId', '=', userId)
-    .where(IS_UNREAD)
-    .execute();
+  for (const halfOf of HALVES) {
+    await db
+      .updateTable('notifications')
+      .set({ read: 1 })
+      .where(halfOf(userId))
+      .where(IS_UNREAD)
+      .execute();
+  }
 }
 
 export async function removeDocumentReminders(
@@ -81,7 +96,7 @@ export async function removeDocumentReminders(
 ): Promise<void> {
   await db
     .deleteFrom('notifications')
-    .where('userId', '=', userId)
+    .where(personalOf(userId))
     .where('refId', '=', documentId)
     .execute();
 }
@@ -91,7 +106,11 @@ export async function eraseNotificationsOf(
   { db }: Unit,
   userId: string,
 ): Promise<void> {
-  for (const table of ['notifications', 'notificationPreferences'] as const) {
-    await db.deleteFrom(table).where('userId', '=', userId).execute();
+  for (const halfOf of HALVES) {
+    await db.deleteFrom('notifications').where(halfOf(userId)).execute();
   }
+  await db
+    .deleteFrom('notificationPreferences')
+    .where('userId', '=', userId)
+    .execute();
 }

@@ -4,7 +4,7 @@ import { redactColumn, type Redact } from '../../db/redactColumn';
 import type { Unit } from '../../services';
 
 /** Spelled as in the partial index `notifications_by_post`. */
-const IS_NEWS = sql<boolean>`kind = 'news'`;
+export const IS_NEWS = sql<boolean>`kind = 'news'`;
 
 /** Tells every active member but the author, in one statement. */
 export async function notifyAllOfPost(
