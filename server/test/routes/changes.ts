@@ -12,7 +12,7 @@ import {
 
 // A change is `[label, request => request]`.
 
-const shown = value => String(toJson([value])).slice(1, 60);
+const shown = value => toJson([value]).slice(1, -1).slice(0, 60);
 
 const inBody = (path, value) => [
   `${path.join('.')} = ${shown(value)}`,

@@ -1,8 +1,17 @@
 import { SCHOOL_DEFAULTS } from '@flight-school/domain/school';
+import { randomUUID } from 'node:crypto';
 import { PASSWORD } from '../../support/school';
 import { ANYONE, CREW, MEMBERS, onRecord, STAFF } from './rights';
 
 const aStudent = stage => stage.addPerson('student');
+async function aLeaver(stage, role = 'student') {
+  const person = await stage.addPerson(role, {
+    name: `Leaver ${randomUUID()}`,
+  });
+  await person.ok.put('/me/deletion');
+  return person;
+}
+const aLeavingStudent = onRecord(stage => aLeaver(stage));
 const search = () => ({ query: { search: 'test', role: 'student' } });
 const personFields = stage => ({
   name: 'Żaneta Nowak',
@@ -59,6 +68,19 @@ export const accountSamples = {
     who: MEMBERS,
     make: () => ({ body: { phone: '600 100 200', locale: 'pl' } }),
   },
+  'GET /me/deletion': { who: MEMBERS },
+  'PUT /me/deletion': {
+    who: MEMBERS,
+    make: async (stage, { role }) => ({
+      token: (await stage.addPerson(role)).token,
+    }),
+  },
+  'DELETE /me/deletion': {
+    who: MEMBERS,
+    make: async (stage, { role }) => ({
+      token: (await aLeaver(stage, role)).token,
+    }),
+  },
   'GET /directory': { who: MEMBERS },
   'GET /members': { who: CREW, make: search },
 
@@ -81,6 +103,9 @@ export const accountSamples = {
     status: 201,
     make: onRecord(aStudent),
   },
+  'GET /staff/deletions': { who: STAFF },
+  'GET /staff/deletions/{id}': { who: STAFF, make: aLeavingStudent },
+  'POST /staff/deletions/{id}/carry-out': { who: STAFF, make: aLeavingStudent },
   'GET /staff/aircraft': { who: STAFF },
   'POST /staff/aircraft': {
     who: STAFF,
