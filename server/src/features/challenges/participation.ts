@@ -35,12 +35,14 @@ export async function joinChallenge(
   return { ...challenge, joined: true };
 }
 
-export function listParticipants(
-  { db }: View,
+export async function listParticipants(
+  view: View,
+  readerId: string,
   challengeId: string,
   page: PageQuery,
 ): Promise<Page<Participant>> {
-  const participants = db
+  await getChallenge(view, readerId, challengeId);
+  const participants = view.db
     .selectFrom('participants')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'name', 'nameKey', 'completedAt'])

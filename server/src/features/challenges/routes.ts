@@ -99,8 +99,8 @@ export const challengesRoutes: Feature = (api, services) => {
         response: { 200: pageOf(participantSchema) },
       },
     },
-    async ({ params, query }) =>
-      listParticipants(await services.view(), params.id, query),
+    async ({ user, params, query }) =>
+      listParticipants(await services.view(), user.id, params.id, query),
   );
 
   api.post(

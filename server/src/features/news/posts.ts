@@ -7,6 +7,7 @@ import type { Db, Tables } from '../../db/tables';
 import { found, notFound } from '../../refusal';
 import type { Unit, View } from '../../services';
 import {
+  markPostRead,
   notifyAllOfPost,
   removePostNotices,
 } from '../notifications/postNotices';
@@ -78,6 +79,15 @@ export async function requirePost({ db }: View, id: string): Promise<void> {
   if (!(await query.executeTakeFirst())) {
     throw notFound('post');
   }
+}
+
+export async function noteRead(
+  unit: Unit,
+  readerId: string,
+  id: string,
+): Promise<void> {
+  await requirePost(unit, id);
+  await markPostRead(unit, readerId, id);
 }
 
 export async function publishPost(

@@ -12,14 +12,20 @@ import {
   postSummarySchema,
 } from '@flight-school/domain/news';
 import type { Feature } from '../../http/api';
-import { markPostRead } from '../notifications/postNotices';
 import {
   addComment,
   deleteComment,
   editComment,
   listComments,
 } from './comments';
-import { deletePost, editPost, getPost, listPosts, publishPost } from './posts';
+import {
+  deletePost,
+  editPost,
+  getPost,
+  listPosts,
+  noteRead,
+  publishPost,
+} from './posts';
 
 const DONE = { done: true } as const;
 
@@ -63,7 +69,7 @@ export const newsRoutes: Feature = (api, services) => {
     },
     async request => {
       const { user, params } = request;
-      await request.write(unit => markPostRead(unit, user.id, params.id));
+      await request.write(unit => noteRead(unit, user.id, params.id));
       return DONE;
     },
   );

@@ -97,7 +97,7 @@ export function ChallengeScreen({
             detail={
               completedAt
                 ? t('challenges.completedOn', { completedAt })
-                : undefined
+                : t('challenges.notCompleted')
             }
             action={
               running &&

@@ -48,6 +48,7 @@ function PostForm({ known }: { known?: Post }): ReactElement {
       <Field label={t('news.post.title')} {...form.field('title')} />
       <Field
         multiline
+        numberOfLines={10}
         label={t('news.post.body')}
         hint={t('news.post.hint')}
         {...form.field('body')}
