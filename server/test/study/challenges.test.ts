@@ -125,7 +125,9 @@ onBothEngines('challenges', openSchool => {
     ).toEqual([{ rank: 3, name: 'Ada', points: 20, own: true }]);
 
     await school.staff.ok.patch(`/staff/users/${max.id}`, { active: false });
-    await school.services.write(unit => eraseChallengesOf(unit, zoe.id));
+    await school.services.write(unit =>
+      eraseChallengesOf(unit, zoe.id, text => text),
+    );
     expect(await table()).toEqual(['Ada 20']);
   });
 

@@ -1,7 +1,7 @@
 import { isOpenableLink } from '@flight-school/domain/news';
 import { expect, test } from 'vitest';
 import { addComment } from '../../src/features/news/comments';
-import { eraseCommentsOf } from '../../src/features/news/erase';
+import { eraseFromNews } from '../../src/features/news/erase';
 import { onBothEngines } from '../support/engines';
 
 const POST = { title: 'Runway works', body: 'Closed on **Friday**' };
@@ -78,7 +78,7 @@ onBothEngines('news', openSchool => {
     } while (cursor);
     expect(seen).toEqual(bodies.reverse());
 
-    await services.write(unit => eraseCommentsOf(unit, student.id));
+    await services.write(unit => eraseFromNews(unit, student.id, text => text));
     expect((await pilot.ok.get(`/posts/${id}`)).commentCount).toBe(3);
   });
 });
