@@ -13,7 +13,11 @@ import type { Feature } from '../../http/api';
 import { repeatWhileServing } from '../../http/jobs';
 import { getUser } from '../people/users';
 import { forgetOldCodes, issueCode, mailCode } from './codes';
-import { endSession, forgetIdleSessions } from './sessions';
+import {
+  endSession,
+  forgetIdleSessions,
+  requireStillSignedIn,
+} from './sessions';
 import { changePassword, signInWithCode, signInWithPassword } from './signIn';
 
 // These routes carry secrets, so none uses `request.write`, which stores its reply.
@@ -88,10 +92,11 @@ export const authRoutes: Feature = (api, services) => {
         response: { 201: issuedCodeSchema },
       },
     },
-    ({ params }) =>
-      services.write(async unit =>
-        issueCode(unit, await getUser(unit, params.id)),
-      ),
+    request =>
+      services.write(async unit => {
+        await requireStillSignedIn(unit, tokenOf(request), request.user);
+        return issueCode(unit, await getUser(unit, request.params.id));
+      }),
   );
 
   repeatWhileServing(api, DAY_MS, () => services.write(forgetIdleSessions));

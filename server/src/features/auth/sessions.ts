@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '@flight-school/domain/time';
 import { randomBytes } from 'node:crypto';
 import { statement } from '../../db/statement';
 import { digest } from '../../digest';
+import { forbidden, Refusal } from '../../refusal';
 import type { Services, Unit, View } from '../../services';
 import { toUser } from '../people/users';
 
@@ -59,6 +60,27 @@ export async function findSessionUser(
       .catch(() => undefined);
   }
   return toUser(row);
+}
+
+/**
+ * For the start of a write. A request is let in before its body has arrived and its
+ * turn has come, which is time enough for its sender to lose the right to it.
+ */
+export async function requireStillSignedIn(
+  { db }: Unit,
+  token: string,
+  { role }: Pick<User, 'role'>,
+): Promise<void> {
+  const row = await selectSession.first(db, { tokenHash: digest(token) });
+  if (!row?.active) {
+    throw new Refusal(401, {
+      code: 'unauthorized',
+      message: 'This sign-in has ended',
+    });
+  }
+  if (row.role !== role) {
+    throw forbidden('Your role has just changed');
+  }
 }
 
 export async function endSession({ db }: Unit, token: string): Promise<void> {

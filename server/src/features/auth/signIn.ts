@@ -12,7 +12,12 @@ import {
 } from '../people/users';
 import { cancelCodes, redeemCode } from './codes';
 import { hashPassword, isRightPassword } from './passwords';
-import { endSessions, mayResetPassword, openSession } from './sessions';
+import {
+  endSessions,
+  mayResetPassword,
+  openSession,
+  requireStillSignedIn,
+} from './sessions';
 import {
   clearFailures,
   codeAttempts,
@@ -106,12 +111,13 @@ export async function signInWithCode(
 /** Ends every sign-in of the member but the one behind `token`. */
 export async function changePassword(
   services: Services,
-  { id, email, hasPassword }: User,
+  { id, email, role, hasPassword }: User,
   token: string,
   { password, currentPassword }: PasswordChange,
 ): Promise<User> {
   const passwordHash = await hashPassword(password);
   const save = async (unit: Unit): Promise<User> => {
+    await requireStillSignedIn(unit, token, { role });
     await savePasswordHash(unit, id, passwordHash);
     await endSessions(unit, id, token);
     await cancelCodes(unit, email);

@@ -9,9 +9,12 @@ import {
   type SyncStatus,
 } from '@flight-school/domain/crmSync';
 import { doneSchema } from '@flight-school/domain/fields';
+import type { FastifyRequest } from 'fastify';
+import { tokenOf } from '../../http/access';
 import type { Api, Feature } from '../../http/api';
 import { repeatWhileServing } from '../../http/jobs';
 import type { Services, Unit } from '../../services';
+import { requireStillSignedIn } from '../auth/sessions';
 import { chooseConnector, createCrmSync, type CrmSync } from './crmSync';
 import { readFeed } from './feed';
 import { crmUnreachable, resolveHalt } from './halt';
@@ -26,6 +29,16 @@ const TICK_MS = 1000;
 const DONE = { done: true } as const;
 
 function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
+  // Edits have ids of their own, so these writes ignore the Idempotency-Key.
+  const writeFor = <Result>(
+    request: FastifyRequest,
+    work: (unit: Unit) => Promise<Result>,
+  ): Promise<Result> =>
+    services.write(async unit => {
+      await requireStillSignedIn(unit, tokenOf(request), request.user);
+      return work(unit);
+    });
+
   api.post(
     '/staff/sync',
     {
@@ -36,10 +49,10 @@ function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
         response: { 200: editResultsSchema },
       },
     },
-    async ({ user, body }) => {
+    async request => {
       const { worker, waitMs } = sync;
-      const receipts = await services.write(unit =>
-        acceptEdits(unit, user.id, body.edits),
+      const receipts = await writeFor(request, unit =>
+        acceptEdits(unit, request.user.id, request.body.edits),
       );
       worker.wake();
       const ids = receipts.flatMap(item => ('edit' in item ? item.id : []));
@@ -72,8 +85,9 @@ function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
       {
         schema: { summary, body: editIdsSchema, response: { 200: doneSchema } },
       },
-      async ({ body: { ids } }) => {
-        await services.write(unit => act(unit, ids));
+      async request => {
+        const { ids } = request.body;
+        await writeFor(request, unit => act(unit, ids));
         sync.worker.wake();
         await sync.worker.waitFor(ids, sync.waitMs);
         return DONE;
