@@ -27,15 +27,21 @@ onBothEngines('the sync API', open => {
     ]);
   });
 
-  test('overlong text from the CRM is shown cut short, and can be replaced', async () => {
+  test('overlong text from the CRM shows its cut, and stays whole until that field is edited', async () => {
     const { rig, crm, phone, id, crmId, inCrm } = await openWithLead(open);
-    crm.edit(crmId, { name: 'x'.repeat(5000) });
+    const name = '🛩'.repeat(1200);
+    crm.edit(crmId, { name });
     await rig.poll();
     await phone.sync();
-    expect(phone.record('lead', id).name).toHaveLength(1000);
-    await phone.edit('lead', id, { name: 'Short' });
+    expect(phone.record('lead', id).name).toBe(`${'🛩'.repeat(499)}…`);
+
+    await phone.edit('lead', id, { status: 'won' });
     await phone.sync();
-    expect(inCrm().name).toBe('Short');
+    expect(inCrm()).toMatchObject({ name, status: 'won' });
+    await phone.edit('lead', id, { name: 'Jan' });
+    await phone.sync();
+    expect(inCrm().name).toBe('Jan');
+    expect(phone.app.notices).toEqual([]);
   });
 
   test('an invalid edit fails alone', async () => {

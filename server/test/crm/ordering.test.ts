@@ -171,6 +171,40 @@ onBothEngines('order and conflicts', open => {
     expect(phone.app.notices[0].mine).toEqual({ name: 'Mine' });
   });
 
+  test.each([
+    ['out of its project', true],
+    ['into a project', false],
+  ])(
+    '11: a task that we move %s has gone to one that we have yet to read',
+    async (_title, startsInProject) => {
+      const rig = await openRig(open);
+      const { crm } = rig;
+      const addProject = name => crm.add('project', { name, status: 'active' });
+      const known = addProject('Known');
+      const crmId = crm.add('task', {
+        ...{ assigneeEmail: null, title: 'T', dueOn: null, status: 'todo' },
+        projectCrmId: startsInProject ? known : null,
+      });
+      await rig.poll();
+      const phone = await rig.addPhone();
+      const [project] = phone.all('project');
+      const projectCrmId = addProject('Unread');
+      crm.edit(crmId, { projectCrmId });
+      await phone.edit('task', phone.all('task')[0].id, {
+        projectId: startsInProject ? null : project.id,
+      });
+      await phone.sync();
+      await rig.poll();
+      await phone.sync();
+
+      expect(crm.all('task')).toMatchObject([{ projectCrmId }]);
+      const unread = phone.all('project').find(({ id }) => id !== project.id);
+      expect(phone.app.notices).toMatchObject([
+        { theirs: { projectId: unread.id } },
+      ]);
+    },
+  );
+
   test('12: two people change different fields', async () => {
     const { crm, phone, id, crmId, writes } = await openWithLead(open);
     crm.edit(crmId, { contact: 'jan@mail.example', status: 'contacted' });

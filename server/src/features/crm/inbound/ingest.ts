@@ -13,7 +13,7 @@ import {
   saveDossiers,
 } from '../records/dossierStore';
 import { fromJson } from '../records/rows';
-import { translatorFor } from '../records/translation';
+import { hasUnreadParent, translatorFor } from '../records/translation';
 import { sameValues, type Values } from '../records/values';
 import { readConnection } from '../state';
 
@@ -52,9 +52,7 @@ async function toIncoming(db: Db, rows: ListedRow[]): Promise<Incoming[]> {
     if ('currency' in values && !/^[A-Z]{3}$/.test(String(values.currency))) {
       return [{ crmId, problem: `Unknown currency "${values.currency}"` }];
     }
-    const lacksParent =
-      Boolean(theirs.projectCrmId ?? theirs.clientCrmId) &&
-      !(values.projectId ?? values.clientId);
+    const lacksParent = hasUnreadParent(theirs, values);
     const key =
       row.key && keySchema.safeParse(row.key).success ? row.key : null;
     return [{ crmId, values, key, lacksParent }];

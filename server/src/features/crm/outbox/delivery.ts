@@ -3,7 +3,12 @@ import type { EditableEntity } from '@flight-school/domain/crmRecords';
 import type { Failure } from '@flight-school/domain/crmSync';
 import type { Db } from '../../../db/tables';
 import { CrmFault, type CrmConnector, type CrmFields } from '../connector';
-import { crmFieldOf, toCrmValues, translatorFor } from '../records/translation';
+import {
+  crmFieldOf,
+  hasUnreadParent,
+  toCrmValues,
+  translatorFor,
+} from '../records/translation';
 import { looksCleaned, pick, type Values } from '../records/values';
 
 const MAX_WRITES = 3;
@@ -72,6 +77,10 @@ async function update(
     const values = await inOurTerms(db, result.values);
     if (result.written) {
       return { kind: 'written', crmId, values };
+    }
+    // A project that we have yet to read would pass for none.
+    if ('projectId' in job.changes && hasUnreadParent(result.values, values)) {
+      return { kind: 'lost', crmId, values };
     }
     const fields = fieldsToWrite(job, withOwnWrites(job, values));
     if (!fields?.length) {

@@ -68,6 +68,17 @@ export async function toCrmValues(db: Db, values: Values): Promise<Values> {
   return translated;
 }
 
+/** Whether the CRM's row names a project or client that we have yet to read. */
+export const hasUnreadParent = (theirs: Values, ours: Values): boolean =>
+  Boolean(theirs.projectCrmId ?? theirs.clientCrmId) &&
+  !(ours.projectId ?? ours.clientId);
+
+/** Marks the cut, so that nobody replaces the text believing that they saw all of it. */
+const cutShort = (text: string): string =>
+  text.length > MAX_CRM_TEXT
+    ? `${text.slice(0, MAX_CRM_TEXT - 1).replace(/\p{Surrogate}$/u, '')}…`
+    : text;
+
 /** Prepares to translate these rows of one entity from the CRM's terms into ours. */
 export async function translatorFor(
   db: Db,
@@ -89,8 +100,7 @@ export async function translatorFor(
       if (link) {
         translated[link.ours] = link.ids.get(value) ?? null;
       } else {
-        translated[field] =
-          typeof value === 'string' ? value.slice(0, MAX_CRM_TEXT) : value;
+        translated[field] = typeof value === 'string' ? cutShort(value) : value;
       }
     }
     return translated;
