@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -27,6 +28,9 @@ interface DialogProps {
   scroll?: boolean;
   children?: ReactNode;
 }
+
+// iOS cannot present a dialog while the last one is still fading out.
+const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -62,7 +66,7 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION}
       aria-label={title}
       onRequestClose={onClose}
     >
