@@ -1,4 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError, getAdapter } from 'axios';
+import { client } from '../src/services/api';
+import { refreshReads } from '../src/services/queryClient';
 import { launchApp, press } from './support/app';
 import { startRealSchool } from './support/realSchool';
 
@@ -30,4 +33,50 @@ test('the phone build draws the day and the week, and books a free cell', async 
   expect((await pilot.ok.get('/bookings')).items).toMatchObject([
     await school.span(1, '10:00', '11:00'),
   ]);
+});
+
+describe('a booking whose answer is lost', () => {
+  /** The server makes the booking, and the app times out. */
+  async function bookUnanswered(registration, minutes) {
+    await school.addAircraft({ registration });
+    const student = await school.addPerson('student', { minutes });
+    await launchApp(school, student);
+    await press('Calendar', 'tab');
+    await press(`${registration}, Free, 10:00–11:00`);
+
+    const { adapter } = client.defaults;
+    client.defaults.adapter = async config => {
+      const reply = await getAdapter(adapter)(config);
+      if (config.method !== 'post') {
+        return reply;
+      }
+      client.defaults.adapter = adapter;
+      throw new AxiosError('timeout', 'ECONNABORTED', config);
+    };
+    await press('Book');
+    await screen.findByText(/took too long/);
+    return async () => (await student.ok.get('/bookings')).items;
+  }
+
+  test('is not made again when the form is changed', async () => {
+    const listBookings = await bookUnanswered('SP-TWO', 600);
+    await press(/^Start/);
+    await press('15:00', 'radio');
+    await press('Book');
+
+    await screen.findByText(/earlier attempt was saved/);
+    expect(await listBookings()).toHaveLength(1);
+  });
+
+  test('can be retried, although it now holds the last minutes', async () => {
+    const listBookings = await bookUnanswered('SP-TRI', 60);
+    await refreshReads();
+    await screen.findByText(/short/);
+    await press('Book');
+
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Book' })).toBeNull(),
+    );
+    expect(await listBookings()).toHaveLength(1);
+  });
 });

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { z } from 'zod';
 import '../i18n';
 import { usePagedRead, useRead } from '../src/hooks/useRead';
@@ -11,7 +12,7 @@ import {
   restoreSession,
   signOut,
 } from '../src/services/account/session';
-import { client, get, post, send } from '../src/services/api';
+import { client, get, patch, post, send } from '../src/services/api';
 import { cacheReply, queryClient } from '../src/services/queryClient';
 import { pruneStoredReplies } from '../src/services/queryStorage';
 import { isOnline, serverNow, setOnline } from '../src/store/connection';
@@ -118,9 +119,9 @@ describe('the client', () => {
 });
 
 describe('a write', () => {
-  function renderWrite(timeout?) {
+  function renderWrite(timeout?, write = post) {
     const { result } = renderHook(
-      () => useWrite(body => ({ ...post('/things', thing, body), timeout })),
+      () => useWrite(body => ({ ...write('/things', thing, body), timeout })),
       { wrapper },
     );
     return body =>
@@ -141,17 +142,36 @@ describe('a write', () => {
     expect(next).not.toBe(first);
   });
 
-  test('with no answer goes offline, is then blocked, and a changed body gets a new key', async () => {
+  test('with no answer goes offline, and is then blocked', async () => {
     const run = renderWrite();
-    server.answerWith(NO_ANSWER, { body: { id: '1' } });
+    server.answerWith(NO_ANSWER);
     expect(await run({ n: 1 })).toBe('offline');
     expect(isOnline()).toBe(false);
     expect(await run({ n: 1 })).toBe('offline');
     expect(server.requests).toHaveLength(1);
+  });
 
-    setOnline(true);
-    await run({ n: 2 });
-    expect(new Set(keys()).size).toBe(2);
+  test("knows Android's timeout, which React Native reports as a network error", async () => {
+    const adapter = async config => {
+      throw new AxiosError('Network Error', 'ERR_NETWORK', config, {
+        responseType: '',
+        responseText: 'timeout',
+      });
+    };
+    const error = await failureOf(client.get('/things', { adapter }));
+    expect(error.problem.code).toBe('timeout');
+    expect(isOnline()).toBe(true);
+  });
+
+  test('that changes a value and changes it back is not taken for a repeat', async () => {
+    const run = renderWrite(undefined, patch);
+    server.answerWith(...Array(4).fill({ status: 504 }));
+    for (const n of [1, 1, 2, 1]) {
+      await run({ n });
+    }
+    const [first, retry, ...later] = keys();
+    expect(retry).toBe(first);
+    expect(new Set([first, ...later]).size).toBe(3);
   });
 });
 

@@ -93,9 +93,16 @@ export function watchRefusals(listener: typeof onRefusal): void {
   onRefusal = listener;
 }
 
-function toApiError({ response, code, config }: AxiosError): ApiError {
+// On Android, React Native reports its own timeout as a network error with this text.
+const isTimeout = ({ code, request }: AxiosError): boolean =>
+  code === 'ECONNABORTED' ||
+  code === 'ETIMEDOUT' ||
+  (request?.responseType === '' && request.responseText === 'timeout');
+
+function toApiError(error: AxiosError): ApiError {
+  const { response, config } = error;
   if (!response) {
-    if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
+    if (isTimeout(error)) {
       return new ApiError({ code: 'timeout', message: 'No answer in time' });
     }
     setOnline(false);

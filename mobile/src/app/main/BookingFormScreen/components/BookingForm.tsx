@@ -15,7 +15,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useNow } from '../../../../hooks/useNow';
 import { useSchool } from '../../../../hooks/useSchool';
 import { useUser } from '../../../../hooks/useUser';
-import { problemOf } from '../../../../services/ApiError';
+import { isRefusal, problemOf } from '../../../../services/ApiError';
 import { useOnline } from '../../../../store/connection';
 import { problemText } from '../../../../translation/messages';
 import { useT } from '../../../../translation/useT';
@@ -67,7 +67,9 @@ export function BookingForm({
     ? shortfallSchema.safeParse(problemOf(form.error)).data
     : undefined;
   const shortfall = funding?.shortfall ?? refusedFor;
-  const isUnfunded = isStudent && !!funding?.shortfall;
+  // An unanswered booking may itself hold the minutes, and only a retry can tell.
+  const isUnanswered = !!form.error && !isRefusal(form.error);
+  const isUnfunded = isStudent && !!funding?.shortfall && !isUnanswered;
   const timeProblem = findTimeProblem(draft, school, now);
   const obstacle = online
     ? timeProblem && problemText(timeProblem)
