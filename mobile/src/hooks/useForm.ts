@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { errorText, issueText } from '../translation/messages';
 import { useDraft } from './useDraft';
+import { useInterruptedForm } from './useInterruptedForm';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface FormOptions<Values, Input> {
@@ -97,6 +98,7 @@ export function useForm<Values extends object, Input>({
   }
 
   const dropDraft = useDraft(draft, dirty ? values : null, set);
+  useInterruptedForm(formik.initialValues, values, set);
   useLeaveGuard(guard && dirty, { mayLeave: () => saving.current });
 
   // Errors wait for the first attempt to save, then follow each keystroke.

@@ -8,6 +8,8 @@ interface SessionState {
   user: User | null;
   /** Null when the session was resumed. */
   signedInWith: 'password' | 'code' | null;
+  /** The server, not the member, ended the last session. */
+  expired: boolean;
   failedUnlocks: number;
 }
 
@@ -16,5 +18,6 @@ export const useSession = create<SessionState>(() => ({
   token: null,
   user: null,
   signedInWith: null,
+  expired: false,
   failedUnlocks: 0,
 }));

@@ -1,8 +1,10 @@
+import { CommonActions } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { biometrics } from '../../platform/biometrics';
 import { enableUnlock } from '../../services/account/unlock';
 import { askToConfirm } from '../../store/confirmation';
+import { takePlace } from '../../store/interrupted';
 import { usePreferences } from '../../store/preferences';
 import { useSession } from '../../store/session';
 import { useAppNavigation } from '../navigation/params';
@@ -27,19 +29,28 @@ async function offerUnlock(): Promise<void> {
   }
 }
 
-/** Follows a code with a new password, and a device's first sign-in with the fingerprint offer. */
+/**
+ * Opens what waited for the sign-in. Follows a code with a new password, and a
+ * device's first sign-in with the fingerprint offer.
+ */
 export function AfterSignIn(): null {
   const navigation = useAppNavigation();
   useEffect(() => {
-    const { signedInWith } = useSession.getState();
+    const { signedInWith, user } = useSession.getState();
     if (signedInWith) {
       offerUnlock();
     }
-    if (signedInWith === 'code') {
-      // The navigator takes on the members' screens in this same commit.
-      const timer = setTimeout(() => navigation.navigate('Password'));
-      return () => clearTimeout(timer);
-    }
+    // The navigator takes on the members' screens in this same commit.
+    const timer = setTimeout(() => {
+      const place = takePlace(user?.id);
+      if (place) {
+        navigation.dispatch(CommonActions.reset(place));
+      }
+      if (signedInWith === 'code') {
+        navigation.navigate('Password');
+      }
+    });
+    return () => clearTimeout(timer);
   }, [navigation]);
   return null;
 }

@@ -2,14 +2,16 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackHeaderProps,
 } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useSchool } from '../../hooks/useSchool';
+import { waitForSignIn } from '../../store/interrupted';
 import { usePreferences } from '../../store/preferences';
 import { useSession } from '../../store/session';
 import { useColors } from '../../styles/useStyles';
@@ -20,7 +22,7 @@ import { AreaSlot } from './AreaSlot';
 import { StackHeader } from './Header';
 import type { RootParams } from './params';
 import { MissingScreen, RoleGate } from './RoleGate';
-import { linkingOver, screenSpecs } from './routes';
+import { guestLinking, memberLinking, screenSpecs } from './routes';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -54,15 +56,24 @@ export function RootNavigator(): ReactElement {
   const { name: schoolName } = useSchool();
   const theme = useNavigationTheme();
   const signedIn = useSession(state => state.status === 'signedIn');
-  const linking = useMemo(
-    () => linkingOver(signedIn ? 'Tabs' : 'Welcome'),
-    [signedIn],
+  const navigator = useNavigationContainerRef<RootParams>();
+
+  useEffect(
+    () =>
+      useSession.subscribe(({ expired, user }, before) => {
+        const place = expired && !before.expired && navigator.isReady() && navigator.getRootState();
+        if (place) {
+          waitForSignIn(place, user?.id);
+        }
+      }),
+    [navigator],
   );
 
   return (
     <NavigationContainer
       theme={theme}
-      linking={linking}
+      ref={navigator}
+      linking={signedIn ? memberLinking : guestLinking}
       documentTitle={{
         formatter: options =>
           [options?.title, schoolName].filter(Boolean).join(' · '),

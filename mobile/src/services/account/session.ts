@@ -33,9 +33,9 @@ export async function rememberUser(user: User): Promise<void> {
 }
 
 /** Ends the session on this device alone. */
-async function closeSession(): Promise<void> {
+async function closeSession(expired = false): Promise<void> {
   const { user } = useSession.getState();
-  useSession.setState({ status: 'signedOut', token: null });
+  useSession.setState({ status: 'signedOut', token: null, expired });
   closing = Promise.allSettled([
     secureStore.erase(),
     user && forgetMember(user.id),
@@ -54,7 +54,7 @@ export async function openSession(
   }
   await secureStore.write(token);
   await rememberUser(user);
-  useSession.setState({ status: 'signedIn', token, signedInWith });
+  useSession.setState({ status: 'signedIn', token, signedInWith, expired: false });
 }
 
 export async function signOut(): Promise<void> {
@@ -85,7 +85,7 @@ export async function restoreSession(onForget: Cleanup[]): Promise<void> {
   cleanups = onForget;
   watchRefusals(status => {
     if (status === 401) {
-      closeSession();
+      closeSession(true);
     } else if (status === 403) {
       refreshReads(['/me']);
     }

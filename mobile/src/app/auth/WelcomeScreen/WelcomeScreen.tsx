@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box, Button, Screen, Text } from '../../../components';
+import { Banner, Box, Button, Screen, Text } from '../../../components';
 import { useSchool } from '../../../hooks/useSchool';
 import { useSession } from '../../../store/session';
 import { useT } from '../../../translation/useT';
@@ -15,6 +15,7 @@ export function WelcomeScreen({
   const t = useT();
   const { name, demo } = useSchool();
   const locked = useSession(state => state.status === 'locked');
+  const expired = useSession(state => state.expired);
   return (
     <Box flex={1} style={{ paddingTop: useSafeAreaInsets().top }}>
       <Screen
@@ -40,6 +41,8 @@ export function WelcomeScreen({
           </Text>
           <Text color="muted">{t('account.welcome.tagline')}</Text>
         </Box>
+        {expired && (
+<Banner tone="warning" message={t('account.welcome.expired')} />)}
         {locked && <UnlockCard />}
         {demo && <DemoSignIns demo={demo} />}
       </Screen>
