@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, toIso } from '@flight-school/domain/time';
 import { startWeatherSource } from '../server/test/support/weatherSource';
 import { test as base, expect, expectAccessible, goOffline } from './support';
+import { addLessonCast } from './support/booking';
 
 const test = base.extend({
   async source({}, use) {
@@ -117,4 +118,20 @@ test('each role sees its flights and what waits for it, offline too', async ({
   await expectAccessible(teaching);
   await teaching.getByRole('button', toConfirm).click();
   await expect(teaching).toHaveURL(/list=to_confirm/);
+});
+
+test('a dashboard left open drops a flight that staff cancel', async ({
+  school,
+  openApp,
+}) => {
+  const { student, bookLesson } = await addLessonCast(school);
+  const { id } = await bookLesson(2, '10:00', '11:00');
+  const page = await openApp(student);
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByText('with Ida Teacher')).toBeVisible();
+
+  await school.staff.ok.post(`/bookings/${id}/cancel`, { reason: 'weather' });
+  await page.clock.fastForward(MINUTE_MS);
+  await expect(page.getByText('Nothing booked')).toBeVisible();
 });

@@ -80,6 +80,8 @@ export type IntroSlotQuery = z.infer<typeof introSlotQuerySchema>;
 
 export const introSlotsSchema = z.object({
   slots: z.array(z.object({ start: z.string(), end: z.string() })),
+  /** For guests: false while no aircraft in service makes introductory flights. */
+  offered: z.boolean().optional(),
 });
 export type IntroSlots = z.infer<typeof introSlotsSchema>;
 

@@ -11,6 +11,7 @@ import { pruneStoredReplies } from '../services/queryStorage';
 import { readSchool } from '../services/school/schoolService';
 import { usePreferences } from '../store/preferences';
 import { useSession } from '../store/session';
+import { hideToastOnTouch } from '../utils/toast';
 import { areas } from './areas';
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -31,7 +32,11 @@ export function Root(): ReactElement {
   }, []);
 
   return (
-    <Box flex={1} backgroundColor="page">
+    <Box
+      flex={1}
+      backgroundColor="page"
+      onStartShouldSetResponderCapture={hideToastOnTouch}
+    >
       {started && (
         <Loaded query={school}>
           {settings => (

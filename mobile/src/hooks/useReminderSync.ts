@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@flight-school/domain/time';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { pushChannel } from '../platform/pushChannel';
 import { replaceReminders } from '../services/notifications/deviceReminders';
 import {
@@ -13,10 +13,23 @@ import { useRead } from './useRead';
 import { useTopicWords } from './useTopicWords';
 
 const POLLED = { refetchInterval: MINUTE_MS };
+const FLIGHT_PATHS = ['/bookings', '/wallet', '/log', '/training'];
+
+/** A new notification often means that someone else changed a flight, and so the hours. */
+function useRefreshOnNotice(): void {
+  const unread = useRead(readUnread(), POLLED).data?.all;
+  const known = useRef(unread);
+  useEffect(() => {
+    if ((unread ?? 0) > (known.current ?? Infinity)) {
+      refreshReads(FLIGHT_PATHS);
+    }
+    known.current = unread;
+  }, [unread]);
+}
 
 /** Reads the inbox while the app is open, and rebuilds the device's reminders from it. */
 export function useReminderSync(onPress: () => void): void {
-  useRead(readUnread(), POLLED);
+  useRefreshOnNotice();
   const { data, dataUpdatedAt } = useRead(listReminders(), POLLED);
   const wordsOf = useTopicWords();
   const clockOffsetMs = useConnection(state => state.clockOffsetMs);

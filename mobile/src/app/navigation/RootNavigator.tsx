@@ -61,7 +61,11 @@ export function RootNavigator(): ReactElement {
   useEffect(
     () =>
       useSession.subscribe(({ expired, user }, before) => {
-        const place = expired && !before.expired && navigator.isReady() && navigator.getRootState();
+        const place =
+          expired &&
+          !before.expired &&
+          navigator.isReady() &&
+          navigator.getRootState();
         if (place) {
           waitForSignIn(place, user?.id);
         }

@@ -1,5 +1,8 @@
 import type { Role } from '@flight-school/domain/people';
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { IconName } from '../../components';
 import { waitForSignIn } from '../../store/interrupted';

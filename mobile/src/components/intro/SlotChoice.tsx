@@ -23,7 +23,7 @@ export function SlotChoice({
   const format = useFormat();
   return (
     <Loaded query={query}>
-      {({ slots }) =>
+      {({ slots, offered = true }) =>
         slots.length > 0 ? (
           <Chips
             {...choice}
@@ -34,7 +34,10 @@ export function SlotChoice({
             }))}
           />
         ) : (
-          <Banner icon="calendar-remove-outline" message={t('intro.noSlots')} />
+          <Banner
+            icon="calendar-remove-outline"
+            message={t(offered ? 'intro.noSlots' : 'intro.notOffered')}
+          />
         )
       }
     </Loaded>

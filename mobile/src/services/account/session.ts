@@ -54,7 +54,12 @@ export async function openSession(
   }
   await secureStore.write(token);
   await rememberUser(user);
-  useSession.setState({ status: 'signedIn', token, signedInWith, expired: false });
+  useSession.setState({
+    status: 'signedIn',
+    token,
+    signedInWith,
+    expired: false,
+  });
 }
 
 export async function signOut(): Promise<void> {

@@ -33,7 +33,10 @@ export const introRoutes: Feature = (api, services) => {
       const view = await services.view();
       const needs = await guestNeeds(view);
       const free = await listFreeSlots(view, date, view.school.introMin, needs);
-      return { slots: free.map(toIsoSpan) };
+      return {
+        slots: free.map(toIsoSpan),
+        offered: needs.aircraftIds.length > 0,
+      };
     },
   );
 

@@ -42,7 +42,8 @@ export function WelcomeScreen({
           <Text color="muted">{t('account.welcome.tagline')}</Text>
         </Box>
         {expired && (
-<Banner tone="warning" message={t('account.welcome.expired')} />)}
+          <Banner tone="warning" message={t('account.welcome.expired')} />
+        )}
         {locked && <UnlockCard />}
         {demo && <DemoSignIns demo={demo} />}
       </Screen>

@@ -2,6 +2,7 @@ import { dateSchema, instantSchema } from '@flight-school/domain/fields';
 import { dateIn, HOUR_MS } from '@flight-school/domain/time';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components';
+import { NoFleet } from '../../../components/booking/NoFleet';
 import { useBookingDefaults } from '../../../hooks/booking/useBookings';
 import { useSchedule } from '../../../hooks/booking/useSchedule';
 import { useDirectoryRead } from '../../../hooks/useDirectory';
@@ -45,6 +46,13 @@ export function NewBookingScreen({
   }
 
   const fleet = directory.data.aircraft.filter(({ active }) => active);
+  if (fleet.length === 0) {
+    return (
+      <Screen>
+        <NoFleet />
+      </Screen>
+    );
+  }
   const teachesThem = me.role === 'instructor' && userId !== me.id;
   return (
     <BookingForm

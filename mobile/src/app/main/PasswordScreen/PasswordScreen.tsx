@@ -32,7 +32,10 @@ export function PasswordScreen({
         }
         throw error;
       });
-      showToast(t('account.password.saved'), t('account.password.othersEnded'));
+      showToast(
+        t('account.password.saved'),
+        hasPassword ? t('account.password.othersEnded') : undefined,
+      );
       navigation.goBack();
     },
   });

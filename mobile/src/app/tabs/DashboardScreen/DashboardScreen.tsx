@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@flight-school/domain/time';
 import { useEffect, type ReactElement } from 'react';
 import { Loaded, Row, Screen, Text } from '../../../components';
 import { useBookingList } from '../../../hooks/booking/useBookings';
@@ -7,6 +8,7 @@ import { useUser } from '../../../hooks/useUser';
 import { refreshReads } from '../../../services/queryClient';
 import { useT } from '../../../translation/useT';
 import { useAppNavigation } from '../../navigation/params';
+import { FirstSteps } from '../MenuScreen/components/FirstSteps';
 import { Duties } from './components/Duties';
 import { ExpiringDocuments } from './components/ExpiringDocuments';
 import { Figures } from './components/Figures';
@@ -26,12 +28,18 @@ export function DashboardScreen(): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const today = useToday();
-  const [firstName] = useUser().name.split(' ');
+  const { name, role } = useUser();
+  const [firstName] = name.split(' ');
   const upcoming = useBookingList('upcoming');
 
   useEffect(() => {
     let hasLeft = false;
+    const timer = setInterval(
+      () => navigation.isFocused() && refreshReads(SHOWN_PATHS),
+      MINUTE_MS,
+    );
     const stops = [
+      () => clearInterval(timer),
       navigation.addListener('blur', () => (hasLeft = true)),
       navigation.addListener(
         'focus',
@@ -55,6 +63,7 @@ export function DashboardScreen(): ReactElement {
         </Text>
         <Text variant="note">{format.day(today)}</Text>
       </Row>
+      {role === 'staff' && <FirstSteps />}
       <WeatherCard />
       <Duties />
       <Loaded query={upcoming}>

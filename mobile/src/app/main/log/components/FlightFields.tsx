@@ -61,19 +61,23 @@ export function LessonFields({
   const { exerciseId, assessment, completesExercise } = form.values;
   return (
     <>
-      <Select
-        label={t('log.exercise')}
-        options={[
-          { value: null, label: t('common.none') },
-          ...exercises.map(exercise => ({
-            value: exercise.id,
-            label: exerciseName(exercise),
-            detail: exercise.phase,
-          })),
-        ]}
-        value={exerciseId}
-        onChange={id => form.set({ exerciseId: id, completesExercise: false })}
-      />
+      {exercises.length > 0 && (
+        <Select
+          label={t('log.exercise')}
+          options={[
+            { value: null, label: t('common.none') },
+            ...exercises.map(exercise => ({
+              value: exercise.id,
+              label: exerciseName(exercise),
+              detail: exercise.phase,
+            })),
+          ]}
+          value={exerciseId}
+          onChange={id =>
+            form.set({ exerciseId: id, completesExercise: false })
+          }
+        />
+      )}
       <Chips
         optional
         label={t('log.assessment')}

@@ -1,13 +1,12 @@
 import { toIsoSpan } from '@flight-school/domain/time';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { EmptyState } from '../../../../components';
+import { NoFleet } from '../../../../components/booking/NoFleet';
 import {
   useBookingDefaults,
   useNextBookingsAtHand,
 } from '../../../../hooks/booking/useBookings';
 import { useDirectory } from '../../../../hooks/useDirectory';
 import { useUser } from '../../../../hooks/useUser';
-import { useT } from '../../../../translation/useT';
 import { rowsOf } from '../../../../utils/calendar/rows';
 import { useAppNavigation } from '../../../navigation/params';
 import { useDaySheet, type SheetSource } from '../useDaySheet';
@@ -28,7 +27,6 @@ interface BoardProps extends SheetSource {
 /** The grid of a loaded week, and what a tap on it opens. */
 export const Board = memo(
   ({ zoom, paging, resetKey, onDay, ...source }: BoardProps): ReactElement => {
-    const t = useT();
     const navigation = useAppNavigation();
     const { id, role } = useUser();
     const directory = useDirectory();
@@ -62,15 +60,7 @@ export const Board = memo(
     };
 
     if (!rows.some(row => row.group === 'aircraft')) {
-      return (
-        <EmptyState
-          icon="airplane"
-          title={t('booking.calendar.noFleet.title')}
-          message={t(
-            `booking.calendar.noFleet.${role === 'staff' ? 'staff' : 'member'}`,
-          )}
-        />
-      );
+      return <NoFleet />;
     }
     return (
       <>

@@ -34,7 +34,10 @@ interface DayLaneProps extends LaneActions {
   scrollX: Animated.Value;
 }
 
-/** Cells are keyed by position, so that another day reuses their views. */
+/**
+ * Cells are keyed by time of day: another day reuses their views, and a refresh
+ * cannot turn the one under a finger into another hour.
+ */
 export const DayLane = memo(
   ({
     row,
@@ -66,8 +69,12 @@ export const DayLane = memo(
 
     return (
       <>
-        {free.map((cell, index) => (
-          <Deferred key={index} sight={sight} {...extentOf(cell)}>
+        {free.map(cell => (
+          <Deferred
+            key={cell.start - axis.start}
+            sight={sight}
+            {...extentOf(cell)}
+          >
             <Pressable
               role="button"
               aria-label={wording.free(row, cell)}

@@ -20,7 +20,8 @@ interface SyllabusProps {
 export function Syllabus({ userId, children }: SyllabusProps): ReactElement {
   const t = useT();
   const { demo } = useSchool();
-  const isOwn = useUser().id === userId;
+  const me = useUser();
+  const isOwn = me.id === userId;
   const query = useRead(readTraining(userId));
   const training = query.data;
   const exercises = training?.exercises ?? [];
@@ -63,7 +64,11 @@ export function Syllabus({ userId, children }: SyllabusProps): ReactElement {
       empty={{
         icon: 'school-outline',
         title: t('training.empty.title'),
-        message: t('training.empty.message'),
+        message: t(
+          me.role === 'staff'
+            ? 'training.empty.forStaff'
+            : 'training.empty.message',
+        ),
       }}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListScreen, Loaded, Section } from '../../../../components';
 import type { FrameProps } from '../../../../components/frames/Frame';
 import { usePagedRead, useRead } from '../../../../hooks/useRead';
+import { useUser } from '../../../../hooks/useUser';
 import { useWallet } from '../../../../hooks/useWallet';
 import { readLogSummary } from '../../../../services/log/logService';
 import { listTransactions } from '../../../../services/wallet/walletService';
@@ -23,6 +24,7 @@ export function WalletLedger({
   ...frame
 }: FrameProps & { userId: string }): ReactElement {
   const t = useT();
+  const isStaff = useUser().role === 'staff';
   const wallet = useWallet(userId);
   const transactions = usePagedRead(listTransactions(userId));
   const summary = useRead(readLogSummary(userId));
@@ -58,7 +60,7 @@ export function WalletLedger({
       empty={{
         icon: 'wallet-outline',
         title: t('wallet.empty.title'),
-        message: t('wallet.empty.message'),
+        message: t(isStaff ? 'wallet.empty.forStaff' : 'wallet.empty.message'),
       }}
     />
   );
