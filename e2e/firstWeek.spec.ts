@@ -271,6 +271,13 @@ test('an empty school lives its first week through the screens alone', async ({
     });
     await press(guest, 'Find my request');
     await see(guest, 'The school has confirmed your flight');
+    await openTab(instructor, 'Dashboard');
+    await press(
+      instructor,
+      /^Notifications/,
+      /Flight booked.*Introductory flight/,
+    );
+    await see(instructor, 'Saturday');
   });
 
   await test.step('Saturday: the guest flies and becomes a client', async () => {

@@ -42,7 +42,11 @@ export const topicSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('booking_change'),
     refId: z.string(),
-    detail: flightSchema.extend({ event: bookingEventSchema }),
+    detail: flightSchema.extend({
+      event: bookingEventSchema,
+      /** An introductory flight, which its instructor finds in the calendar alone. */
+      intro: z.boolean().optional(),
+    }),
   }),
 ]);
 export type Topic = z.infer<typeof topicSchema>;

@@ -34,9 +34,13 @@ export function useTopicWords(): TopicWords {
       }
       const event = kind === 'booking_change' ? detail.event : 'reminder';
       const aircraft = findAircraft(detail.aircraftId)?.registration;
+      const intro =
+        kind === 'booking_change' && detail.intro && t('intro.title');
       return {
         title: t(`notifications.flight.${event}`),
-        body: [format.span(detail), aircraft].filter(Boolean).join(' · '),
+        body: [intro, format.span(detail), aircraft]
+          .filter(Boolean)
+          .join(' · '),
       };
     },
     [t, format, timeZone, findAircraft],

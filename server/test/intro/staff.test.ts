@@ -37,6 +37,28 @@ onBothEngines('staff and introductory flights', openSchool => {
     );
   });
 
+  test('an instructor is told on gaining, keeping and losing a flight', async () => {
+    const school = await withIntros(openSchool());
+    const first = await school.addPerson('instructor');
+    const second = await school.addPerson('instructor');
+    const booking = await school.request('10:00');
+    for (const [verb, plan] of [
+      ['confirm', { instructorId: first.id }],
+      ['move', { start: school.at(1, '12:00') }],
+      ['move', { instructorId: second.id }],
+      ['decline', {}],
+    ]) {
+      expect((await school.decide(booking, verb, plan)).status).toBe(200);
+    }
+
+    const eventsOf = async person =>
+      (await person.ok.get('/notifications')).items
+        .map(({ detail }) => detail.event)
+        .sort();
+    expect(await eventsOf(first)).toEqual(['booked', 'cancelled', 'moved']);
+    expect(await eventsOf(second)).toEqual(['booked', 'cancelled']);
+  });
+
   test('a slot lost after the hold needs another aircraft or time, and the member keeps theirs', async () => {
     const school = await withIntros(openSchool());
     const booking = await school.request('10:00');

@@ -8,6 +8,7 @@ import { found, wrongStatus } from '../../refusal';
 import type { Unit, View } from '../../services';
 import { releaseReservation } from '../booking/reservations';
 import type { IntroBookingRow } from './tables';
+import { tellInstructors } from './tellInstructors';
 
 export const isHeld = (row: IntroBookingRow, now: number): boolean =>
   row.status === 'requested' && row.createdAt + INTRO_HOLD_MS > now;
@@ -43,16 +44,18 @@ export const getIntro = async (
   found(await findIntro(view, 'id', id), 'introductory flight');
 
 export async function changeIntro(
-  { db }: Unit,
+  unit: Unit,
   row: IntroBookingRow,
   changes: Partial<IntroBookingRow>,
 ): Promise<IntroBookingRow> {
-  await db
+  await unit.db
     .updateTable('introBookings')
     .set(changes)
     .where('id', '=', row.id)
     .execute();
-  return { ...row, ...changes };
+  const changed = { ...row, ...changes };
+  await tellInstructors(unit, row, changed);
+  return changed;
 }
 
 export async function cancelIntro(
