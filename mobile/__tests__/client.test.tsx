@@ -15,7 +15,7 @@ import {
 import { client, get, patch, post, send } from '../src/services/api';
 import { cacheReply, queryClient } from '../src/services/queryClient';
 import { pruneStoredReplies } from '../src/services/queryStorage';
-import { isOnline, serverNow, setOnline } from '../src/store/connection';
+import { isOnline, serverNow } from '../src/store/connection';
 import { usePreferences } from '../src/store/preferences';
 import { useSession } from '../src/store/session';
 import { errorText } from '../src/translation/messages';
