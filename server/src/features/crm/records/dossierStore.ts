@@ -66,8 +66,9 @@ export const isAheadOf = (dossier: Dossier, seq: number): boolean =>
   (origins.get(dossier)?.row.seq ?? 0) > seq;
 
 const differs = <Row extends object>(row: Row, before?: Row): boolean =>
+  !before ||
   Object.entries(row).some(
-    ([column, value]) => before?.[column as keyof Row] !== value,
+    ([column, value]) => before[column as keyof Row] !== value,
   );
 
 async function saveEdits({ db, now }: Unit, dossier: Dossier): Promise<void> {
@@ -143,11 +144,10 @@ export async function saveDossiers(
     await saveEdits(unit, dossier);
     const before = origins.get(dossier)?.row;
     const columns = recordColumns(dossier);
-    const row = {
-      ...columns,
+    const row = Object.assign(columns, {
       seq: before?.seq ?? 0,
       updatedAt: before?.shown === columns.shown ? before.updatedAt : unit.now,
-    };
+    });
     if (differs(row, before)) {
       changed.push(row);
     }

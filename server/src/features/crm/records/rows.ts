@@ -42,9 +42,16 @@ export function recordColumns(
 ): Omit<RecordRow, 'seq' | 'updatedAt'> {
   const { record, schedule, shown, syncState } = dossier;
   const isBusy = dossier.hasWork || schedule.leaseToken !== null;
+  // Spelled out, because a first sync runs this for every record and spreading is slow.
   return {
-    ...record,
-    ...schedule,
+    id: record.id,
+    entity: record.entity,
+    crmId: record.crmId,
+    problem: record.problem,
+    faults: schedule.faults,
+    waitsFor: schedule.waitsFor,
+    leaseToken: schedule.leaseToken,
+    leaseUntil: schedule.leaseUntil,
     confirmed: toJson(record.confirmed),
     cleaned: JSON.stringify(record.cleaned),
     shown: toJson(shown),
