@@ -5,8 +5,9 @@ import { expect, test } from 'vitest';
 import { redactorFor } from '../../src/features/deletion/mentions';
 import { onBothEngines, openSchool } from '../support/engines';
 import { readEveryRow } from '../support/everyRow';
+import { LEAVER } from '../support/fillSchool';
 import { expectConsistent } from '../support/invariants';
-import { findTraces, LEAVER, namesLeaver, schoolFullOf } from './traces';
+import { findTraces, namesLeaver, schoolFullOf } from './traces';
 
 const carryOut = ({ staff, leaver }) =>
   staff.ok.post(`/staff/deletions/${leaver.id}/carry-out`);

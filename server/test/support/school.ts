@@ -41,13 +41,14 @@ function createClock(now) {
 
 /**
  * The real server on a database of its own, with one staff member, or with the
- * whole demo. A person is a user, a `token` and a client (see client.ts).
+ * whole demo, or `stored` (see releases.ts). A person is a user, a `token` and a client (see client.ts).
  */
 export async function startSchool({
   engine = 'sqlite',
   clusterUrl,
   now,
   demo = false,
+  stored,
   school: overrides,
   env,
   extend = services => services,
@@ -58,13 +59,14 @@ export async function startSchool({
     ...location.env,
     ...env,
   });
+  await stored?.load(settings);
   const database = await openDatabase(settings);
   await migrate(database);
   const clock = createClock(now);
-  const services = extend(createServices(database, settings, clock.now));
+  const services = await extend(createServices(database, settings, clock.now));
   if (demo) {
     await seedDemo(services);
-  } else {
+  } else if (!stored) {
     await database.write(db =>
       saveSchool(db, {
         ...SCHOOL_DEFAULTS,
@@ -105,9 +107,8 @@ export async function startSchool({
     }
     return signedIn(user);
   }
-  const staff = await (demo
-    ? person('staff@demo.example')
-    : addPerson('staff'));
+  const staffEmail = demo ? 'staff@demo.example' : stored?.staffEmail;
+  const staff = await (staffEmail ? person(staffEmail) : addPerson('staff'));
   /** The school's date, `days` from the clock's. */
   const day = (days = 0) => shiftDate(dateIn(clock.now(), timeZone), days);
   /** `at(2, '10:30')` is 10:30 school time the day after tomorrow. */
