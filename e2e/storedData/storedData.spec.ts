@@ -41,7 +41,7 @@ for (const { version, now, phones, schoolFrom } of listReleases()) {
       for (const [path, name] of [
         ['calendar?date=2030-06-07', /^SP-.*Yours, 12:00–13:00/],
         ['log', /Good.*55\smin/],
-        ['documents', /Medical/],
+        ['documents', /^Open the file: Medical/],
         ['theory', /Meteorology/],
       ]) {
         await page.goto(path);
