@@ -71,6 +71,7 @@ test('an empty school lives its first week through the screens alone', async ({
     await press(desk, /^Add an aircraft/);
     await addAircraft(desk, 'SP-ONE');
     await press(desk, 'Save');
+    await see(desk, 'First steps');
     await openTab(desk, 'Staff');
     await press(desk, 'Aircraft', 'Add an aircraft');
     await addAircraft(desk, 'SP-TWO');
@@ -289,5 +290,29 @@ test('an empty school lives its first week through the screens alone', async ({
     await press(desk, 'Clients');
     await see(desk, 'Gus Visitor');
     await expect(button(desk, /Gus Visitor/)).toHaveCount(1);
+  });
+
+  await test.step('Sunday: staff post news, and the pilot leaves the school', async () => {
+    setClock(16, '10:00');
+    await openTab(desk, 'More');
+    await press(desk, /^News/, 'Write a post');
+    await fill(desk, { Title: 'Our first week', Text: 'Thank you all.' });
+    await press(desk, 'Publish', /Our first week/);
+
+    await openTab(pilot, 'More');
+    await press(
+      pilot,
+      'Profile and settings',
+      'Request account deletion',
+      'Send request',
+    );
+    await see(pilot, 'Requested on 16 Jun 2030');
+    await openTab(desk, 'Dashboard');
+    await press(desk, /^Deletion requests/, /Pia Hirer/);
+    await see(desk, 'Balance: 1 h 40 min');
+    await press(desk, 'Delete this account', 'Delete');
+    await see(desk, 'No requests');
+    await pilot.reload();
+    await see(pilot, 'Your session has ended');
   });
 });

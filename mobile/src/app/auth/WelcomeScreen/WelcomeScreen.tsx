@@ -42,7 +42,7 @@ export function WelcomeScreen({
           <Text color="muted">{t('account.welcome.tagline')}</Text>
         </Box>
         {expired && (
-          <Banner tone="warning" message={t('account.welcome.expired')} />
+          <Banner tone="warning" message={t('common.errors.unauthorized')} />
         )}
         {locked && <UnlockCard />}
         {demo && <DemoSignIns demo={demo} />}

@@ -18,6 +18,7 @@ import { WeatherCard } from './components/WeatherCard';
 const SHOWN_PATHS = [
   '/bookings',
   '/staff/intro-bookings',
+  '/staff/deletions',
   '/wallet',
   '/documents',
   '/notifications',

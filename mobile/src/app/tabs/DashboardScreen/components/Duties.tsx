@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
-import { Card, CountBadge, Section } from '../../../../components';
-import { useBookingList } from '../../../../hooks/booking/useBookings';
+import {
+  Card,
+  CountBadge,
+  Section,
+  type IconName,
+} from '../../../../components';
+import { useBookingCount } from '../../../../hooks/booking/useBookings';
 import { useUser } from '../../../../hooks/useUser';
+import type { Tone } from '../../../../styles/palette';
 import { useT } from '../../../../translation/useT';
+import { useDeletionCount } from '../../../main/staff/DeletionsScreen/DeletionsScreen';
 import { useWaitingIntroCount } from '../../../main/staff/IntroListScreen/IntroListScreen';
 import { useAppNavigation } from '../../../navigation/params';
 
@@ -12,52 +19,66 @@ const looks = {
   to_close: { icon: 'airplane-landing', tone: 'blue' },
 } as const;
 
-function DutyCards({
-  introCount = 0,
-}: {
-  introCount?: number;
-}): ReactElement | null {
+interface Duty {
+  title: string;
+  icon: IconName;
+  tone: Tone;
+  count: number | undefined;
+  onPress(): void;
+}
+
+function DutyCards({ more = [] }: { more?: Duty[] }): ReactElement | null {
   const t = useT();
   const navigation = useAppNavigation();
   const { role } = useUser();
   const confirms = role === 'instructor' || role === 'staff';
-  const queries = {
-    displaced: useBookingList('displaced'),
-    to_confirm: useBookingList('to_confirm', confirms),
-    to_close: useBookingList('to_close', role !== 'student'),
+  const counts = {
+    displaced: useBookingCount('displaced'),
+    to_confirm: useBookingCount('to_confirm', confirms),
+    to_close: useBookingCount('to_close', role !== 'student'),
   };
-  const waiting = (Object.keys(looks) as (keyof typeof looks)[])
-    .map(list => ({ list, count: queries[list].data?.length ?? 0 }))
-    .filter(({ count }) => count > 0);
+  const flights = (Object.keys(looks) as (keyof typeof looks)[]).map(
+    (list): Duty => ({
+      ...looks[list],
+      title: t(`dashboard.duties.${list}`),
+      count: counts[list],
+      onPress: () => navigation.navigate('Bookings', { list }),
+    }),
+  );
+  const waiting = [...flights, ...more].filter(({ count }) => count);
 
-  return waiting.length + introCount > 0 ? (
+  return waiting.length > 0 ? (
     <Section title={t('dashboard.duties.title')}>
-      {waiting.map(({ list, count }) => (
-        <Card
-          key={list}
-          {...looks[list]}
-          title={t(`dashboard.duties.${list}`)}
-          right={<CountBadge count={count} />}
-          onPress={() => navigation.navigate('Bookings', { list })}
-        />
+      {waiting.map(({ count = 0, ...card }) => (
+        <Card key={card.title} {...card} right={<CountBadge count={count} />} />
       ))}
-      {introCount > 0 && (
-        <Card
-          icon="airplane-takeoff"
-          title={t('intro.staff.title')}
-          right={<CountBadge count={introCount} />}
-          onPress={() => navigation.navigate('IntroList')}
-        />
-      )}
     </Section>
   ) : null;
 }
 
 function StaffDuties(): ReactElement {
-  return <DutyCards introCount={useWaitingIntroCount()} />;
+  const t = useT();
+  const navigation = useAppNavigation();
+  const requests: Duty[] = [
+    {
+      title: t('intro.staff.title'),
+      icon: 'airplane-takeoff',
+      tone: 'accent',
+      count: useWaitingIntroCount(),
+      onPress: () => navigation.navigate('IntroList'),
+    },
+    {
+      title: t('deletion.list.title'),
+      icon: 'account-remove-outline',
+      tone: 'error',
+      count: useDeletionCount(),
+      onPress: () => navigation.navigate('Deletions'),
+    },
+  ];
+  return <DutyCards more={requests} />;
 }
 
-/** The flights that wait for this member to act, or nothing. */
+/** What waits for this member to act, or nothing. */
 export function Duties(): ReactElement {
   return useUser().role === 'staff' ? <StaffDuties /> : <DutyCards />;
 }
