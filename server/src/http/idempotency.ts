@@ -2,8 +2,10 @@ import { DAY_MS, HOUR_MS } from '@flight-school/domain/time';
 import type { FastifyRequest } from 'fastify';
 import { statement } from '../db/statement';
 import { digest } from '../digest';
+import { requireStillSignedIn } from '../features/auth/sessions';
 import { brokenRule, invalid } from '../refusal';
 import type { Services, Unit } from '../services';
+import { tokenOf } from './access';
 import type { Api } from './api';
 import { repeatWhileServing } from './jobs';
 import type { StoredReplyRow } from './tables';
@@ -67,14 +69,17 @@ export function enableWrites(api: Api, services: Services): void {
   api.decorateRequest('write', async function <
     Result,
   >(this: FastifyRequest, work: (unit: Unit) => Promise<Result>) {
-    const key = this.headers['idempotency-key'];
-    if (typeof key !== 'string' || key === '') {
-      return services.write(work);
-    }
+    const key = String(this.headers['idempotency-key'] ?? '');
     if (key.length > MAX_KEY_LENGTH) {
       throw invalid(`Idempotency-Key: At most ${MAX_KEY_LENGTH} characters`);
     }
-    return services.write(unit => writeOnce(unit, this, key, work));
+    return services.write(async unit => {
+      // Rights may have been taken away while the body was on its way.
+      if (this.caller) {
+        await requireStillSignedIn(unit, tokenOf(this), this.caller);
+      }
+      return key ? writeOnce(unit, this, key, work) : work(unit);
+    });
   });
 
   repeatWhileServing(api, HOUR_MS, () =>
