@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   MAX_AHEAD_MS,
   MIN_BOOKING_MIN,
+  openingOn,
   type OpeningHours,
 } from './bookingTimes';
 import {
@@ -14,10 +15,8 @@ import {
 import type { Problem } from './problem';
 import {
   ceilToStep,
-  clockToMinute,
   DAY_MS,
   HOUR_MS,
-  instantAt,
   minutesIn,
   STEP_MS,
   type Span,
@@ -78,13 +77,12 @@ export function findRangeProblem(range: Span, now: number): Problem | null {
 export function firstLessonIn(
   range: Span,
   date: string,
-  { opensAt, closesAt, timeZone }: OpeningHours,
+  hours: OpeningHours,
   now: number,
 ): Span | null {
-  const opens = instantAt(date, clockToMinute(opensAt), timeZone);
-  const closes = instantAt(date, clockToMinute(closesAt), timeZone);
-  const start = ceilToStep(Math.max(range.start, opens, now));
-  const limit = Math.min(start + HOUR_MS, range.end, closes);
+  const opening = openingOn(date, hours);
+  const start = ceilToStep(Math.max(range.start, opening.start, now));
+  const limit = Math.min(start + HOUR_MS, range.end, opening.end);
   const lesson = { start, end: limit - (limit % STEP_MS) };
   return minutesIn(lesson) >= MIN_BOOKING_MIN ? lesson : null;
 }

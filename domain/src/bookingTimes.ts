@@ -5,6 +5,7 @@ import {
   clockToMinute,
   DAY_MIN,
   DAY_MS,
+  instantAt,
   MINUTE_MS,
   minuteOfDay,
   minutesIn,
@@ -20,6 +21,11 @@ export type OpeningHours = Pick<
   SchoolSettings,
   'timeZone' | 'opensAt' | 'closesAt'
 >;
+
+export const openingOn = (date: string, school: OpeningHours): Span => ({
+  start: instantAt(date, clockToMinute(school.opensAt), school.timeZone),
+  end: instantAt(date, clockToMinute(school.closesAt), school.timeZone),
+});
 
 function isOpenAt(instant: number, hours: OpeningHours): boolean {
   const minute = minuteOfDay(instant, hours.timeZone);

@@ -21,6 +21,9 @@ export interface IsoSpan {
 export const toIso = (instant: number): string =>
   new Date(instant).toISOString();
 
+export const toIsoOrNull = (instant: number | null): string | null =>
+  instant === null ? null : toIso(instant);
+
 export const toSpan = ({ start, end }: IsoSpan): Span => ({
   start: Date.parse(start),
   end: Date.parse(end),

@@ -1,4 +1,5 @@
 import type { School } from '@flight-school/domain/school';
+import { dateIn } from '@flight-school/domain/time';
 import type { Database } from './db/database';
 import type { Db } from './db/tables';
 import { readSchool } from './features/school/school';
@@ -18,6 +19,10 @@ export interface View {
 export interface Unit extends View {
   writable: true;
 }
+
+/** Today's date in the school's zone. */
+export const todayOf = ({ now, school }: View): string =>
+  dateIn(now, school.timeZone);
 
 export interface Services {
   database: Database;

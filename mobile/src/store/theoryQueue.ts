@@ -2,6 +2,7 @@ import type { NewAttempt } from '@flight-school/domain/practice';
 import type { FlagChange } from '@flight-school/domain/questions';
 import { create } from 'zustand';
 import { memberKey, storage } from '../platform/storage';
+import { createTurns } from '../utils/turns';
 import { JsonFolder } from './crm/jsonFolder';
 
 export interface Unsent {
@@ -30,16 +31,14 @@ export async function readUnsent(userId: string): Promise<Unsent> {
   };
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 /** One change at a time, each shown only once it is stored. */
 function change(userId: string, work?: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(async () => {
+  return inTurn(async () => {
     await work?.();
     useQueues.setState({ [userId]: await readUnsent(userId) });
   });
-  lastChange = Promise.allSettled([done]);
-  return done;
 }
 
 export const openQueue = (userId: string): Promise<void> => change(userId);

@@ -1,20 +1,11 @@
-import { existsSync } from 'node:fs';
-import { openDatabase, sqliteFileIn } from '../db/database';
+import { openDatabase } from '../db/database';
 import { backUp } from '../features/backup/backUp';
-import { noSchoolYet } from '../features/school/school';
-import { readSettings } from '../settings';
 import { workOnFile } from './fileWork';
+import { readSchoolSettings } from './withServices';
 
 export function runBackup(file: string): Promise<void> {
   return workOnFile(file, async showProgress => {
-    const settings = readSettings(process.env);
-    if (
-      !settings.DATABASE_URL &&
-      !existsSync(sqliteFileIn(settings.DATA_DIR))
-    ) {
-      throw noSchoolYet();
-    }
-    const database = await openDatabase(settings);
+    const database = await openDatabase(readSchoolSettings());
     try {
       const rowCount = await backUp(database, file, showProgress);
       console.log(`Backed up ${rowCount} rows to ${file}.`);

@@ -6,6 +6,15 @@ import { OperatorError } from '../operatorError';
 import { createServices, type Services } from '../services';
 import { readSettings, type Settings } from '../settings';
 
+/** Refuses a folder with no database, where opening would create one. */
+export function readSchoolSettings(): Settings {
+  const settings = readSettings(process.env);
+  if (!settings.DATABASE_URL && !existsSync(sqliteFileIn(settings.DATA_DIR))) {
+    throw noSchoolYet();
+  }
+  return settings;
+}
+
 /** Opens and migrates the database for the length of `work`. */
 export async function withServices<Result>(
   settings: Settings,
@@ -24,11 +33,7 @@ export async function withServices<Result>(
 export async function withSchool<Result>(
   work: (services: Services) => Promise<Result>,
 ): Promise<Result> {
-  const settings = readSettings(process.env);
-  if (!settings.DATABASE_URL && !existsSync(sqliteFileIn(settings.DATA_DIR))) {
-    throw noSchoolYet();
-  }
-  return withServices(settings, async services => {
+  return withServices(readSchoolSettings(), async services => {
     if ((await readSchool(services.database.read)).demo) {
       throw new OperatorError(
         'This is the data of a demo, whose passwords are public. Run "flight-school init" with another DATA_DIR.',

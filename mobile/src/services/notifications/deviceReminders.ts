@@ -1,18 +1,17 @@
 import { create } from 'zustand';
 import { pushChannel } from '../../platform/pushChannel';
 import type { LocalReminder } from '../../platform/pushChannel/types';
+import { createTurns } from '../../utils/turns';
 
 /** `refused` stays false until there is something to remind of. */
 export const useReminderPermission = create(() => ({ refused: false }));
 
 let scheduled: string | undefined;
-let lastJob: Promise<void> = Promise.resolve();
+const takeTurn = createTurns();
 
 /** One at a time, or a rebuild could add reminders after a sign-out has cleared them. */
-function inTurn(job: () => Promise<void>): Promise<void> {
-  lastJob = lastJob.then(job).catch(console.warn);
-  return lastJob;
-}
+const inTurn = (job: () => Promise<void>): Promise<void> =>
+  takeTurn(job).catch(console.warn);
 
 /** Makes these the only reminders on the device, if it allows any. */
 export const replaceReminders = (reminders: LocalReminder[]): Promise<void> =>

@@ -5,6 +5,7 @@ import {
 } from '@flight-school/domain/questions';
 import { useSession } from '../../store/session';
 import { dropAttempt, dropFlags, readUnsent } from '../../store/theoryQueue';
+import { createTurns } from '../../utils/turns';
 import { send, type Call } from '../api';
 import { cacheReply, keyOf, queryClient, refreshReads } from '../queryClient';
 import {
@@ -52,9 +53,9 @@ async function sendAll(userId: string): Promise<void> {
   }
 }
 
-let lastRound: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 /** One round at a time. Whatever fails stays queued for the next. */
 export function uploadUnsent(userId: string): void {
-  lastRound = Promise.allSettled([lastRound.then(() => sendAll(userId))]);
+  inTurn(() => sendAll(userId)).catch(() => undefined);
 }

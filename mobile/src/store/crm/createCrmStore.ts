@@ -10,6 +10,7 @@ import {
   createCrmService,
   type Transport,
 } from '../../services/crm/crmService';
+import { createTurns } from '../../utils/turns';
 import type { CrmData, CrmState, Link } from './crmState';
 import { EditQueue, isUnsent, type QueueEntry } from './editQueue';
 import type { KeyValueStorage } from './jsonFolder';
@@ -79,13 +80,7 @@ const failedOf = (queue: EditQueue, recordId: string): QueueEntry[] =>
 export function createCrmStore(parts: CrmStoreParts): StoreApi<CrmState> {
   const { storage, homeOf, transport, newId, now } = parts;
   let current: OpenAccount | null = null;
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = createTurns();
 
   function show(account: Account, data: Partial<CrmData>): void {
     if (account === current) {

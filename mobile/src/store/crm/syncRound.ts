@@ -1,5 +1,6 @@
 import { MAX_EDITS_PER_REQUEST } from '@flight-school/domain/crmEdits';
 import type { EditResult, RecordChange } from '@flight-school/domain/crmSync';
+import { batchesOf } from '@flight-school/domain/lists';
 import type { CrmService } from '../../services/crm/crmService';
 import { isUnsent, type EditQueue, type QueueEntry } from './editQueue';
 import type { RecordCache } from './recordCache';
@@ -14,15 +15,6 @@ export interface Account {
   service: CrmService;
   /** Runs alone, after earlier changes, and then updates the screens. Refuses once the account is closed. */
   change(work: () => Promise<void>): Promise<void>;
-}
-
-function* batchesOf(
-  entries: QueueEntry[],
-  size: number,
-): Generator<QueueEntry[]> {
-  for (let start = 0; start < entries.length; start += size) {
-    yield entries.slice(start, start + size);
-  }
 }
 
 async function settle(

@@ -1,8 +1,9 @@
-import type { OpeningHours } from '@flight-school/domain/bookingTimes';
+import {
+  openingOn,
+  type OpeningHours,
+} from '@flight-school/domain/bookingTimes';
 import { isDaylight, type Place } from '@flight-school/domain/daylight';
 import {
-  clockToMinute,
-  instantAt,
   minuteOfDay,
   shiftDate,
   spanOfDates,
@@ -24,11 +25,6 @@ export const mondayOf = (date: string): string =>
 
 export const weekFrom = (monday: string): string[] =>
   Array.from({ length: 7 }, (_, day) => shiftDate(monday, day));
-
-export const openingOn = (date: string, school: OpeningHours): Span => ({
-  start: instantAt(date, clockToMinute(school.opensAt), school.timeZone),
-  end: instantAt(date, clockToMinute(school.closesAt), school.timeZone),
-});
 
 /** Every 15-minute step of a span, both ends included. */
 export const stepsOf = ({ start, end }: Span): number[] =>

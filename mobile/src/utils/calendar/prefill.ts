@@ -1,13 +1,16 @@
 import type { Aircraft } from '@flight-school/domain/aircraft';
 import type { BookingDefaults } from '@flight-school/domain/booking';
-import type { OpeningHours } from '@flight-school/domain/bookingTimes';
+import {
+  openingOn,
+  type OpeningHours,
+} from '@flight-school/domain/bookingTimes';
 import {
   HOUR_MS,
   minuteOfDay,
   shiftDate,
   type Span,
 } from '@flight-school/domain/time';
-import { openingOn, stepsOf } from './dayAxis';
+import { stepsOf } from './dayAxis';
 import { isFree, type Schedule } from './schedule';
 
 /** The booking form's values. */

@@ -1,4 +1,5 @@
 import type { Directory } from '@flight-school/domain/directory';
+import { compareText } from '@flight-school/domain/lists';
 import type { Schedule } from './schedule';
 
 export interface GridRow {
@@ -20,7 +21,7 @@ export function rowsOf(
   firstId: string | null,
 ): GridRow[] {
   const aircraft = [...directory.aircraft]
-    .sort((a, b) => Number(a.type > b.type) - Number(a.type < b.type))
+    .sort((a, b) => compareText(a.type, b.type))
     .map(({ id, registration, type, active }): GridRow => ({
       id,
       group: 'aircraft',

@@ -1,4 +1,5 @@
 import type { Calendar } from '@flight-school/domain/calendar';
+import { addToGroup } from '@flight-school/domain/lists';
 import { overlaps, toSpan, type Span } from '@flight-school/domain/time';
 
 /** Something that takes up time. What the reader may not know is null. */
@@ -52,9 +53,7 @@ export function toSchedule(calendar: Calendar, me: string): Schedule {
   const taken = new Map<string, Entry[]>();
   const closures: Entry[] = [];
   const file = (entry: Entry, ids: (string | null)[]): void =>
-    ids
-      .filter(id => id !== null)
-      .forEach(id => taken.set(id, [...(taken.get(id) ?? []), entry]));
+    ids.filter(id => id !== null).forEach(id => addToGroup(taken, id, entry));
 
   for (const block of calendar.blocks) {
     const { aircraftId, instructorId, reason } = block;

@@ -1,5 +1,6 @@
 import { MAX_BOOKING_MS } from '@flight-school/domain/bookingTimes';
 import type { Calendar, NamedBooking } from '@flight-school/domain/calendar';
+import { addToGroup, compareText } from '@flight-school/domain/lists';
 import { toIso, type Span } from '@flight-school/domain/time';
 import { LRUCache } from 'lru-cache';
 import { statement } from '../../db/statement';
@@ -53,8 +54,6 @@ const selectReservations = statement((db, window: Window) =>
     .where('end', '>', window.start),
 );
 
-const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
-
 export async function readCalendarContent(
   view: View,
   span: Span,
@@ -71,7 +70,7 @@ export async function readCalendarContent(
     const end = isoTimes.memo(row.end);
     const named = { ...row, start, end };
     bookings.push(withNames ? named : { aircraftId, instructorId, start, end });
-    byMember.set(userId, [...(byMember.get(userId) ?? []), named]);
+    addToGroup(byMember, userId, named);
     if (role === 'instructor') {
       busy.push({ instructorId: userId, start, end });
     }
@@ -92,7 +91,9 @@ export async function readCalendarContent(
     }
   }
   // Like rows next to each other compress best.
-  bookings.sort((a, b) => compare(a.start, b.start) || compare(a.end, b.end));
+  bookings.sort(
+    (a, b) => compareText(a.start, b.start) || compareText(a.end, b.end),
+  );
 
   const blocks = (await listBlocksDuring(view, span)).map(toBlock).map(block =>
     withNames

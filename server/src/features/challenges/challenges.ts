@@ -4,13 +4,13 @@ import type {
   NewChallenge,
 } from '@flight-school/domain/challenges';
 import type { Page } from '@flight-school/domain/fields';
-import { dateIn, spanOfDates, toIso } from '@flight-school/domain/time';
+import { spanOfDates, toIsoOrNull } from '@flight-school/domain/time';
 import type { SelectQueryBuilder } from 'kysely';
 import { newId } from '../../db/ids';
 import { readPage } from '../../db/page';
 import type { Db, Tables } from '../../db/tables';
 import { brokenRule, found } from '../../refusal';
-import type { Unit, View } from '../../services';
+import { todayOf, type Unit, type View } from '../../services';
 import type { ChallengeRow } from './tables';
 
 interface SeenRow extends ChallengeRow {
@@ -33,7 +33,7 @@ const seenBy = (
 const toChallenge = ({ userId, completedAt, ...row }: SeenRow): Challenge => ({
   ...row,
   joined: userId !== null,
-  completedAt: completedAt === null ? null : toIso(completedAt),
+  completedAt: toIsoOrNull(completedAt),
 });
 
 export async function getChallenge(
@@ -46,14 +46,14 @@ export async function getChallenge(
 }
 
 export function listChallenges(
-  { db, now, school }: View,
+  view: View,
   userId: string,
   query: ChallengeQuery,
 ): Promise<Page<Challenge>> {
   const ended = query.list === 'ended';
-  const today = dateIn(now, school.timeZone);
+  const today = todayOf(view);
   return readPage(
-    seenBy(db, userId).where('endsOn', ended ? '<' : '>=', today),
+    seenBy(view.db, userId).where('endsOn', ended ? '<' : '>=', today),
     { by: { endsOn: 'text', id: 'text' }, direction: ended ? 'desc' : 'asc' },
     query,
     toChallenge,

@@ -6,10 +6,10 @@ import {
 } from '@flight-school/domain/challenges';
 import type { Page, PageQuery } from '@flight-school/domain/fields';
 import type { Actor } from '@flight-school/domain/people';
-import { dateIn, toIso } from '@flight-school/domain/time';
+import { toIso, toIsoOrNull } from '@flight-school/domain/time';
 import { readPage, type PageOrder } from '../../db/page';
 import { brokenRule, forbidden, found, wrongStatus } from '../../refusal';
-import type { Unit, View } from '../../services';
+import { todayOf, type Unit, type View } from '../../services';
 import { getChallenge } from './challenges';
 
 type Entry = Omit<ChallengeCompletion, 'at'>;
@@ -24,7 +24,7 @@ export async function joinChallenge(
   { challengeId, userId }: Entry,
 ): Promise<Challenge> {
   const challenge = await getChallenge(unit, userId, challengeId);
-  if (phaseOn(dateIn(unit.now, unit.school.timeZone), challenge) === 'ended') {
+  if (phaseOn(todayOf(unit), challenge) === 'ended') {
     throw brokenRule('challenge_ended', 'This challenge has ended');
   }
   await unit.db
@@ -50,7 +50,7 @@ export async function listParticipants(
     .where('active', '=', 1);
   return readPage(participants, BY_NAME, page, row => ({
     ...row,
-    completedAt: row.completedAt === null ? null : toIso(row.completedAt),
+    completedAt: toIsoOrNull(row.completedAt),
   }));
 }
 
@@ -64,7 +64,7 @@ async function getForJudging(
     throw forbidden('Someone else must mark your own challenge');
   }
   const challenge = await getChallenge(view, userId, challengeId);
-  if (phaseOn(dateIn(view.now, view.school.timeZone), challenge) !== 'active') {
+  if (phaseOn(todayOf(view), challenge) !== 'active') {
     throw brokenRule(
       'challenge_not_running',
       "Completions are marked within the challenge's dates",

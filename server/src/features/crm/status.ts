@@ -1,6 +1,6 @@
 import { titleOf, type EditableEntity } from '@flight-school/domain/crmRecords';
 import type { Failure, SyncStatus } from '@flight-school/domain/crmSync';
-import { toIso } from '@flight-school/domain/time';
+import { toIsoOrNull } from '@flight-school/domain/time';
 import type { Db } from '../../db/tables';
 import type { CrmConnector } from './connector';
 import { haltOf } from './link';
@@ -80,7 +80,7 @@ export async function readStatus(
     crm: crm
       ? { name: crm.name, standIn: crm instanceof StandInCrm, guarded }
       : null,
-    lastAnswerAt: lastAnswerAt === null ? null : toIso(lastAnswerAt),
+    lastAnswerAt: toIsoOrNull(lastAnswerAt),
     fault: crm ? fault : null,
     halt: await describeHalt(db, connection, crm !== undefined),
     waiting: await countWaiting(db),

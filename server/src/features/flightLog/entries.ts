@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@flight-school/domain/fields';
 import type { LogEntry, LogEntryDetail } from '@flight-school/domain/flightLog';
 import type { Actor } from '@flight-school/domain/people';
-import { toIso } from '@flight-school/domain/time';
+import { toIso, toIsoOrNull } from '@flight-school/domain/time';
 import type { SelectQueryBuilder } from 'kysely';
 import { readPage } from '../../db/page';
 import type { Tables } from '../../db/tables';
@@ -14,7 +14,7 @@ import type { LogEntryRow } from './tables';
 export const toLogEntry = (row: LogEntryRow): LogEntry => ({
   ...row,
   filedAt: toIso(row.filedAt),
-  voidedAt: row.voidedAt === null ? null : toIso(row.voidedAt),
+  voidedAt: toIsoOrNull(row.voidedAt),
 });
 
 /** Private entries exist only for their owner. */

@@ -7,11 +7,10 @@ import {
   type UnbookedFlight,
 } from '@flight-school/domain/flightLog';
 import type { Actor } from '@flight-school/domain/people';
-import { dateIn } from '@flight-school/domain/time';
 import { findTickProblem } from '@flight-school/domain/training';
 import { newId } from '../../db/ids';
 import { brokenRule, refuseIf, type Refusal } from '../../refusal';
-import type { Unit } from '../../services';
+import { todayOf, type Unit } from '../../services';
 import { getAircraft } from '../fleet/aircraft';
 import { getAccount } from '../people/users';
 import { requireExercise } from '../training/exercises';
@@ -108,7 +107,7 @@ export async function fileUnbookedFlight(
   await requireRightToTeach(unit, actor, userId);
   await getAccount(unit, userId);
   await getAircraft(unit, aircraftId);
-  refuseIf(findFlightDateProblem(date, dateIn(unit.now, unit.school.timeZone)));
+  refuseIf(findFlightDateProblem(date, todayOf(unit)));
   const flight = { userId, aircraftId, date, bookingId: null };
   return toLogEntry(await fileFlight(unit, actor, flight, report));
 }

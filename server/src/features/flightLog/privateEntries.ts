@@ -5,18 +5,17 @@ import {
   type PrivateFlight,
 } from '@flight-school/domain/flightLog';
 import type { Actor } from '@flight-school/domain/people';
-import { dateIn } from '@flight-school/domain/time';
 import { newId } from '../../db/ids';
 import { notFound, refuseIf } from '../../refusal';
-import type { Unit, View } from '../../services';
+import { todayOf, type Unit, type View } from '../../services';
 import { getEntryRow, toLogEntry } from './entries';
 import type { LogEntryRow } from './tables';
 
 function checked(
-  { now, school }: View,
+  view: View,
   flight: PrivateFlight,
 ): Pick<LogEntryRow, keyof PrivateFlight> {
-  refuseIf(findFlightDateProblem(flight.date, dateIn(now, school.timeZone)));
+  refuseIf(findFlightDateProblem(flight.date, todayOf(view)));
   refuseIf(findPrivateTimeProblem(flight));
   return { ...flight, remarks: flight.remarks || null };
 }

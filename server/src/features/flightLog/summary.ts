@@ -1,8 +1,8 @@
 import type { LogSummary, LogTotals } from '@flight-school/domain/flightLog';
 import type { Actor } from '@flight-school/domain/people';
-import { dateIn, toIso } from '@flight-school/domain/time';
+import { toIso } from '@flight-school/domain/time';
 import { sql } from 'kysely';
-import type { View } from '../../services';
+import { todayOf, type View } from '../../services';
 import { entriesSeenBy } from './entries';
 
 const MONTHS_SHOWN = 12;
@@ -35,7 +35,7 @@ export async function summariseLog(
       ),
     )
     .executeTakeFirstOrThrow();
-  const months = monthsUpTo(dateIn(view.now, view.school.timeZone));
+  const months = monthsUpTo(todayOf(view));
   const recent = await entries
     .select([
       sql<string>`substr(date, 1, 7)`.as('month'),

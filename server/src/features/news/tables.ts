@@ -1,4 +1,4 @@
-import { toIso } from '@flight-school/domain/time';
+import { toIso, toIsoOrNull } from '@flight-school/domain/time';
 
 interface Times {
   createdAt: number;
@@ -24,7 +24,7 @@ export const toIsoTimes = ({
   editedAt,
 }: Times): { createdAt: string; editedAt: string | null } => ({
   createdAt: toIso(createdAt),
-  editedAt: editedAt === null ? null : toIso(editedAt),
+  editedAt: toIsoOrNull(editedAt),
 });
 
 declare module '../../db/tables' {

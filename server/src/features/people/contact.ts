@@ -1,3 +1,4 @@
+import { dialledNumber } from '@flight-school/domain/contacts';
 import { emailSchema } from '@flight-school/domain/fields';
 import {
   isSupportedCountry,
@@ -15,8 +16,8 @@ export function normaliseContact(
   if (contact.includes('@')) {
     return emailSchema.safeParse(contact).data ?? null;
   }
-  const dialled = contact.replace(/[\s()./-]/g, '').replace(/^00/, '+');
-  if (!/^\+?\d{6,15}$/.test(dialled)) {
+  const dialled = dialledNumber(contact);
+  if (dialled === null) {
     return null;
   }
   const home = country && isSupportedCountry(country) ? country : undefined;

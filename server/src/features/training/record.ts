@@ -1,6 +1,6 @@
 import type { Page } from '@flight-school/domain/fields';
 import type { Actor, Member, UserQuery } from '@flight-school/domain/people';
-import { toIso } from '@flight-school/domain/time';
+import { toIsoOrNull } from '@flight-school/domain/time';
 import {
   totalTraining,
   type ExerciseProgress,
@@ -56,7 +56,7 @@ export async function listProgress(
     ...row,
     isMilestone: row.isMilestone === 1,
     status: row.status ?? 'not_started',
-    completedAt: row.completedAt === null ? null : toIso(row.completedAt),
+    completedAt: toIsoOrNull(row.completedAt),
     loggedMin: row.loggedMin ?? 0,
   }));
 }

@@ -1,9 +1,9 @@
 import type { Funds } from '@flight-school/domain/funding';
 import { balanceOf, sumOf } from '@flight-school/domain/ledger';
-import { dateIn, minutesIn, toIsoSpan } from '@flight-school/domain/time';
+import { minutesIn, toIsoSpan } from '@flight-school/domain/time';
 import type { HourPackage, Wallet } from '@flight-school/domain/wallet';
 import { statement } from '../../db/statement';
-import type { View } from '../../services';
+import { todayOf, type View } from '../../services';
 import { listHolds } from '../booking/holds';
 import type { PackageRow } from './tables';
 
@@ -76,7 +76,7 @@ export async function readFunds(
 
 export async function readWallet(view: View, userId: string): Promise<Wallet> {
   const { packages, debtMin, holds } = await readFunds(view, userId);
-  const today = dateIn(view.now, view.school.timeZone);
+  const today = todayOf(view);
   const { balanceMin, expiredMin } = balanceOf(packages, debtMin, today);
   const heldMin = sumOf(holds, minutesIn);
   return {

@@ -1,9 +1,8 @@
 import { drawFrom } from '@flight-school/domain/ledger';
-import { dateIn } from '@flight-school/domain/time';
 import { sql } from 'kysely';
 import { newId } from '../../db/ids';
 import { statement } from '../../db/statement';
-import type { Unit } from '../../services';
+import { todayOf, type Unit } from '../../services';
 import { listDebts, listPackages } from './funds';
 import type { LedgerRow } from './tables';
 
@@ -65,7 +64,7 @@ export async function settleDebt(unit: Unit, account: Account): Promise<void> {
     return;
   }
   const packages = await listPackages(unit, account.userId);
-  const today = dateIn(unit.now, unit.school.timeZone);
+  const today = todayOf(unit);
   for (const { deltaMin, ...flight } of debts) {
     for (const { packageId, minutes } of drawFrom(packages, -deltaMin, today)) {
       if (packageId !== null) {

@@ -1,5 +1,4 @@
 import type { Actor } from '@flight-school/domain/people';
-import { dateIn } from '@flight-school/domain/time';
 import type {
   Adjustment,
   HourPackage,
@@ -7,7 +6,7 @@ import type {
 } from '@flight-school/domain/wallet';
 import { newId } from '../../db/ids';
 import { brokenRule, found, Refusal } from '../../refusal';
-import type { Unit, View } from '../../services';
+import { todayOf, type Unit, type View } from '../../services';
 import { getAccount } from '../people/users';
 import { listPackages, toPackage } from './funds';
 import { post, settleDebt, type Account } from './ledger';
@@ -36,7 +35,7 @@ export async function addPackage(
   input: NewPackage,
 ): Promise<HourPackage> {
   const { id: userId } = await getAccount(unit, input.userId);
-  const today = dateIn(unit.now, unit.school.timeZone);
+  const today = todayOf(unit);
   const purchasedAt = input.purchasedAt ?? today;
   const expiresOn = input.expiresOn ?? null;
   if (purchasedAt > today) {

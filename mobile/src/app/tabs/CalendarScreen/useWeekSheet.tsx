@@ -1,3 +1,4 @@
+import { openingOn } from '@flight-school/domain/bookingTimes';
 import { ceilToStep, dateIn } from '@flight-school/domain/time';
 import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
@@ -6,7 +7,7 @@ import { useSchool } from '../../../hooks/useSchool';
 import { TOUCH_SIZE } from '../../../styles/spacing';
 import { useStyles } from '../../../styles/useStyles';
 import { useT } from '../../../translation/useT';
-import { mondayOf, openingOn, weekFrom } from '../../../utils/calendar/dayAxis';
+import { mondayOf, weekFrom } from '../../../utils/calendar/dayAxis';
 import type { Sheet } from './components/Grid';
 import { Line } from './components/RowLabel';
 import { WeekLane } from './components/WeekLane';

@@ -1,8 +1,7 @@
+import { batchesOf } from '@flight-school/domain/lists';
+
 /** Rows in one write: few enough that a booking never waits long behind it. */
 export const BATCH_ROWS = 400;
 
-export function* inBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += BATCH_ROWS) {
-    yield items.slice(start, start + BATCH_ROWS);
-  }
-}
+export const inBatches = <Item>(items: Item[]): Generator<Item[]> =>
+  batchesOf(items, BATCH_ROWS);

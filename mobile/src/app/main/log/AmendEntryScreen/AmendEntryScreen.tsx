@@ -15,6 +15,7 @@ import { useWrite } from '../../../../hooks/useWrite';
 import { readBooking } from '../../../../services/booking/bookingService';
 import { amendEntry, readEntry } from '../../../../services/log/logService';
 import { useT } from '../../../../translation/useT';
+import { changedFields } from '../../../../utils/changedFields';
 import { showToast } from '../../../../utils/toast';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/params';
 import { EntryHeading } from '../components/EntryHeading';
@@ -32,14 +33,6 @@ import {
 } from '../components/flightForm';
 
 const schema = withTimeRule(flightReportSchema.extend(voidingSchema.shape));
-
-/** Sending only these leaves a colleague's change to another field standing. */
-const changedFields = (before: object, after: object): object =>
-  Object.fromEntries(
-    Object.entries(after).filter(
-      ([name, value]) => value !== before[name as keyof typeof before],
-    ),
-  );
 
 function AmendmentForm({ entry }: { entry: LogEntryDetail }): ReactElement {
   const t = useT();
