@@ -28,6 +28,19 @@ onBothEngines('a write that was let in just before', open => {
     return { ...school, leaver, overtake, overtakeWith };
   }
 
+  test.each([
+    ['a deactivation', { active: false }, [401, 'unauthorized']],
+    ['a demotion', { role: 'pilot' }, [403, 'forbidden']],
+  ])('%s cannot undo it', async (_title, changes, refusal) => {
+    const { staff, leaver, overtakeWith } = await openWithOvertaking();
+    const path = `/staff/users/${leaver.id}`;
+    overtakeWith(changes);
+    expect(
+      await outcome(leaver.patch(path, { active: true, role: 'staff' })),
+    ).toEqual(refusal);
+    expect(await staff.ok.get(path)).toMatchObject(changes);
+  });
+
   test("a deactivation gets no code for a colleague's account", async () => {
     const { staff, leaver, overtakeWith } = await openWithOvertaking();
     overtakeWith({ active: false });
