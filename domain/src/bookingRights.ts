@@ -18,10 +18,8 @@ export const isOpen = (status: BookingStatus): boolean =>
 export const isHire = ({ userRole, instructorId }: Parties): boolean =>
   instructorId === null && userRole !== 'student';
 
-export const isSupervisedSolo = ({
-  userRole,
-  instructorId,
-}: Parties): boolean => instructorId === null && userRole === 'student';
+const isSupervisedSolo = ({ userRole, instructorId }: Parties): boolean =>
+  instructorId === null && userRole === 'student';
 
 const answersFor = (actor: Actor, parties: Parties): boolean =>
   actor.role === 'staff' ||

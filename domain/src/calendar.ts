@@ -4,7 +4,7 @@ import { bookingStatusSchema, slotSchema } from './booking';
 import { dateSchema, fieldRule } from './fields';
 import { daysBetween } from './time';
 
-export const MAX_CALENDAR_DAYS = 31;
+const MAX_CALENDAR_DAYS = 31;
 
 export const calendarQuerySchema = z
   .object({ from: dateSchema, to: dateSchema })

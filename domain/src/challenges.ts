@@ -61,7 +61,6 @@ const standingSchema = z.object({
   points: z.int(),
   own: z.boolean(),
 });
-export type Standing = z.infer<typeof standingSchema>;
 
 /** Both days are included. */
 const periodSchema = z.object({ startsOn: z.string(), endsOn: z.string() });

@@ -92,9 +92,6 @@ export type StaffRecord = RecordOf<Entity>;
 export type Client = RecordOf<'client'>;
 export type Lead = RecordOf<'lead'>;
 export type Invoice = RecordOf<'invoice'>;
-export type ServiceRequest = RecordOf<'serviceRequest'>;
-export type Project = RecordOf<'project'>;
-export type Task = RecordOf<'task'>;
 
 const nameSchema = requiredText(200);
 const contactSchema = freeText(254);

@@ -5,7 +5,7 @@ import type { Actor } from './people';
 import type { Problem } from './problem';
 import { DAY_MS, MINUTE_MS } from './time';
 
-export const AMEND_WINDOW_MS = 7 * DAY_MS;
+const AMEND_WINDOW_MS = 7 * DAY_MS;
 
 export const assessmentSchema = z.enum([
   'unsatisfactory',

@@ -34,7 +34,7 @@ const contactSchema = requiredText(254).refine(
   fieldRule('contact', 'Give an e-mail address or a phone number'),
 );
 
-export const passengerSchema = z.object({
+const passengerSchema = z.object({
   name: requiredText(100),
   contact: contactSchema,
   weightKg: z.int().min(20).max(150),
@@ -42,7 +42,6 @@ export const passengerSchema = z.object({
     .boolean()
     .refine(Boolean, fieldRule('consent', 'Consent is needed to book')),
 });
-export type Passenger = z.infer<typeof passengerSchema>;
 
 export const introRequestSchema = passengerSchema.extend({
   start: instantSchema,

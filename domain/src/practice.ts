@@ -2,14 +2,13 @@ import { z } from 'zod';
 import { fieldRule, idSchema, instantSchema } from './fields';
 import { newQuestionSchema, type Question } from './questions';
 
-export const MAX_PRACTICE_QUESTIONS = 10_000;
+const MAX_PRACTICE_QUESTIONS = 10_000;
 
 const answerSchema = z.object({
   questionId: idSchema,
   /** The option's place in the bank, not on the screen. */
   chosen: newQuestionSchema.shape.correctIndex,
 });
-export type Answer = z.infer<typeof answerSchema>;
 
 /** The phone scores an attempt, against the questions as it showed them. */
 export const newAttemptSchema = z

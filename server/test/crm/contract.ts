@@ -215,7 +215,7 @@ export function connectorContract(makeFixture: () => Promise<ContractFixture>) {
       );
       const { rows } = await listAll(crm, entity);
       const made = [...rows.values()].filter(
-        (row: any) => row.values?.[label] === key,
+        row => row.values?.[label] === key,
       );
       expect(made).toHaveLength(1);
       results.forEach(result => expect(result?.crmId).toBe(made[0]!.crmId));
@@ -257,13 +257,13 @@ export function connectorContract(makeFixture: () => Promise<ContractFixture>) {
       async first => {
         const entity = name as 'lead';
         const { crmId, values } = await create(entity, { status: first });
-        let held = { status: first } as any;
+        let held = { status: first };
         for (const status of all.flatMap(to =>
           to === first ? [] : [to, first],
         )) {
           const result = await crm.update(entity, crmId, held, {
             status,
-          } as any);
+          });
           expect(result?.values).toEqual({ ...values, status });
           held = { status };
         }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createCrmStore } from '../../../mobile/src/store/crm/createCrmStore';
 
 /** AsyncStorage over a Map. `beforeWrite` may throw, as a full disk or a killed app would. */
-export const storageOver = (disk, beforeWrite = () => {}) => ({
+const storageOver = (disk, beforeWrite = () => {}) => ({
   getAllKeys: async () => [...disk.keys()],
   getMany: async keys =>
     Object.fromEntries(keys.map(key => [key, disk.get(key) ?? null])),

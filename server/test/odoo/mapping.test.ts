@@ -15,11 +15,8 @@ import {
 
 describe.skipIf(!ODOO_URL)("what our fields are in Odoo's", () => {
   const crm = connect();
-  const listed = async (
-    entity: Entity,
-    id: number | string,
-    from = crm,
-  ): Promise<any> => (await listAll(from, entity)).rows.get(`${id}`);
+  const listed = async (entity: Entity, id: number | string, from = crm) =>
+    (await listAll(from, entity)).rows.get(`${id}`);
 
   beforeAll(() => setGuard(true));
 

@@ -11,8 +11,7 @@ export const LEAVER = {
   email: 'zc.private@home.example',
   phone: '+48 601 987 345',
 };
-export const MENTION =
-  'CHRZASZCZYLLO Zaneta, ZC.private@home.example, 601-987-345';
+const MENTION = 'CHRZASZCZYLLO Zaneta, ZC.private@home.example, 601-987-345';
 /** Only text about the member is expected to lose this. */
 const FIRST_NAME = 'Żaneta did well';
 

@@ -18,7 +18,7 @@ export async function odoo(
   path: string,
   args: object = {},
   key = ODOO_ADMIN_KEY,
-): Promise<any> {
+) {
   const response = await fetch(`${ODOO_URL}/json/2/${path}`, {
     method: 'POST',
     headers: {
@@ -27,7 +27,7 @@ export async function odoo(
     },
     body: JSON.stringify(args),
   });
-  const body: any = await response.json();
+  const body = await response.json();
   if (!response.ok) {
     throw new Error(`${path}: ${body.message}`);
   }

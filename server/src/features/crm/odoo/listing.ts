@@ -19,7 +19,7 @@ import type { Session } from './session';
  * `write_date` marks the start of a transaction, which may commit much later.
  * Odoo ends a request after two minutes unless it is told otherwise.
  */
-export const OVERLAP_MS = 3 * MINUTE_MS;
+const OVERLAP_MS = 3 * MINUTE_MS;
 const STAMP_STEP_MS = 1000;
 
 export interface PageSizes {

@@ -7,12 +7,12 @@ import { shiftDate } from '@flight-school/domain/time';
 import type { ReactElement } from 'react';
 import {
   DateField,
+  DeleteAction,
   Field,
   FormScreen,
   Loaded,
   NumberField,
 } from '../../../../components';
-import { DeleteAction } from '../../../../components/ui/DeleteAction';
 import { useForm } from '../../../../hooks/useForm';
 import { useToday } from '../../../../hooks/useNow';
 import { useRead } from '../../../../hooks/useRead';

@@ -4,8 +4,13 @@ import {
   type Post,
 } from '@flight-school/domain/news';
 import type { ReactElement } from 'react';
-import { Field, FormScreen, Loaded, Section } from '../../../../components';
-import { DeleteAction } from '../../../../components/ui/DeleteAction';
+import {
+  DeleteAction,
+  Field,
+  FormScreen,
+  Loaded,
+  Section,
+} from '../../../../components';
 import { useDebounced } from '../../../../hooks/useDebounced';
 import { useForm } from '../../../../hooks/useForm';
 import { useRead } from '../../../../hooks/useRead';

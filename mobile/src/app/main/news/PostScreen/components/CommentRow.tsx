@@ -4,8 +4,13 @@ import {
   type Comment,
 } from '@flight-school/domain/news';
 import type { ReactElement } from 'react';
-import { Box, IconButton, Row, Text } from '../../../../../components';
-import { DeleteAction } from '../../../../../components/ui/DeleteAction';
+import {
+  Box,
+  DeleteAction,
+  IconButton,
+  Row,
+  Text,
+} from '../../../../../components';
 import { useUser } from '../../../../../hooks/useUser';
 import { deleteComment } from '../../../../../services/news/newsService';
 import { useT } from '../../../../../translation/useT';
