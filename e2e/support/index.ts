@@ -65,13 +65,18 @@ export async function pick(page, label, option) {
   await expect(dialog).toBeHidden();
 }
 
-export async function expectAccessible(page) {
+export async function findViolations(page) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe needs no second page to gather results in.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
-  expect(
-    violations.flatMap(({ id, nodes }) =>
-      nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
-    ),
-  ).toEqual([]);
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+  );
+}
+
+export async function expectAccessible(page) {
+  expect(await findViolations(page)).toEqual([]);
 }

@@ -1,0 +1,77 @@
+import { expect, findViolations, test } from './support';
+import { findFlaws } from './support/flaws';
+import {
+  declaredPaths,
+  findSamples,
+  follow,
+  pathOf,
+  TOURS,
+} from './support/tour';
+
+/** Between them: both sizes, both themes and both languages. */
+const PASSES = [
+  { width: 390, height: 844, theme: 'Light', language: 'en' },
+  { width: 320, height: 568, theme: 'Ciemny', language: 'pl' },
+];
+/** What a wrong path, a wrong role or a failed read would show instead of the screen. */
+const DEAD_END =
+  /No such screen|Access refused|could not be loaded|is gone|Nie ma takiego|Brak dostępu|Nie udało się|już nie ma/;
+/** With SCREENSHOTS=folder, a picture of each screen is kept there. */
+const { SCREENSHOTS } = process.env;
+
+test('the tours visit every declared screen', () => {
+  const visited = Object.values(TOURS)
+    .flat()
+    .map(stop => stop.split(' ')[0]);
+  expect(new Set(visited)).toEqual(new Set([...declaredPaths(), 'welcome']));
+});
+
+async function waitUntilDrawn(page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', { name: /^(Loading|Wczytywanie)$/ }),
+  ).toHaveCount(0);
+}
+
+for (const { theme, language, ...viewport } of PASSES) {
+  test.describe(`${viewport.width} wide, in ${language}`, () => {
+    test.use({ schoolOptions: { demo: true } });
+
+    for (const [role, stops] of Object.entries(TOURS)) {
+      test(`every screen of the ${role}`, async ({ school, openApp }) => {
+        test.setTimeout(300_000);
+        const samples = await findSamples(school);
+        const isGuest = role === 'guest';
+        const person = await school.person(
+          `${isGuest ? 'pilot' : role}@demo.example`,
+        );
+        const page = await openApp(person, 'settings', {
+          viewport,
+          locale: language,
+        });
+        await page.getByRole('radio', { name: theme }).click();
+        if (isGuest) {
+          await page.getByRole('button', { name: /Sign out|Wyloguj/ }).click();
+          await page.waitForURL('**/welcome');
+        }
+
+        const flaws = [];
+        for (const [index, stop] of stops.entries()) {
+          await follow(page, pathOf(stop, samples));
+          await waitUntilDrawn(page);
+          const found = [
+            ...(await findViolations(page)),
+            ...(await page.evaluate(findFlaws)),
+            ...(await page.getByText(DEAD_END).allTextContents()),
+          ];
+          flaws.push(...found.map(flaw => `/${stop}: ${flaw}`));
+          if (SCREENSHOTS) {
+            const name = `${language}-${role}-${String(index).padStart(2, '0')}`;
+            await page.screenshot({ path: `${SCREENSHOTS}/${name}.png` });
+          }
+        }
+        expect(flaws).toEqual([]);
+      });
+    }
+  });
+}
