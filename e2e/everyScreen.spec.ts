@@ -35,7 +35,7 @@ async function waitUntilDrawn(page) {
 
 for (const { theme, language, ...viewport } of PASSES) {
   test.describe(`${viewport.width} wide, in ${language}`, () => {
-    test.use({ schoolOptions: { demo: true } });
+    test.use({ schoolOptions: { demo: true, now: '2030-06-12T07:20:00Z' } });
 
     for (const [role, stops] of Object.entries(TOURS)) {
       test(`every screen of the ${role}`, async ({ school, openApp }) => {

@@ -125,7 +125,7 @@ test('staff confirm a request, move it away from a block, and mark it flown', as
     ...school.span(1, '09:00', '12:00'),
   });
   await page.goto('staff/intro-flights');
-  await expect(row(page, 'Zofia Żak')).toContainText('Needs moving');
+  await expect(row(page, 'Zofia Żak')).toContainText('Displaced');
   await row(page, 'Zofia Żak').click();
   await button(page, 'Move').click();
   await expect(page.getByText('10:00 is not free')).toBeVisible();

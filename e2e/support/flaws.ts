@@ -51,8 +51,12 @@ export function findFlaws() {
   )) {
     const name = control.ariaLabel ?? control.textContent;
     const { width, height } = control.getBoundingClientRect();
-    if (Math.round(Math.min(width, height)) < SMALLEST_TARGET) {
-      flaws.add(`small target, ${Math.round(width)}x${Math.round(height)}: ${name}`);
+    // In the day grid, a cell's width is its length in time.
+    const side = /\d:\d\d–\d/.test(name) ? height : Math.min(width, height);
+    if (Math.round(side) < SMALLEST_TARGET) {
+      flaws.add(
+        `small target, ${Math.round(width)}x${Math.round(height)}: ${name}`,
+      );
     }
     if (RAW.test(name)) {
       flaws.add(`raw key or code: ${name}`);

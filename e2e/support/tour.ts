@@ -117,9 +117,8 @@ export async function findSamples(school) {
   const student = await school.person('student@demo.example');
   const pilot = await school.person('pilot@demo.example');
   const instructor = await school.person('instructor@demo.example');
-  const first = async (person, url, matches = () => true) =>
-    (await person.ok.get(url)).items.find(matches);
-  const firstId = async (...query) => (await first(...query)).id;
+  const firstId = async (person, url, matches = () => true) =>
+    (await person.ok.get(url)).items.find(matches).id;
   const upcoming = await student.ok.get('/bookings?list=upcoming');
   const { packages } = await student.ok.get('/wallet');
   const feed = await staff.ok.get('/staff/sync?cursor=');
@@ -140,7 +139,7 @@ export async function findSamples(school) {
     tasks: 'task',
     lead: feed.changes.find(change => change.entity === 'lead').recordId,
     aircraft: await firstId(staff, '/staff/aircraft'),
-    leaver: (await first(staff, '/staff/deletions')).userId,
+    leaver: await firstId(staff, '/staff/deletions'),
   };
 }
 

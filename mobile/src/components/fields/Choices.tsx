@@ -96,7 +96,9 @@ export function Chips<Value>({
             disabled={field.disabled || option.disabled}
             onPress={() => onChange(option.value)}
             justifyContent="center"
-            paddingHorizontal="l"
+            alignItems="center"
+            minWidth={68}
+            paddingHorizontal="m"
             borderWidth={1}
             borderRadius="control"
             borderColor={chosen ? 'accentFill' : 'border'}

@@ -57,23 +57,32 @@ interface FactProps {
   children: ReactNode;
 }
 
-/** A line of a detail card: the label at the left, its value at the right. */
+/** A line of a detail card: the label at the left, its value at the right, or beneath when long. */
 export function Fact({ label, children }: FactProps): ReactElement | null {
   if (!children && children !== 0) {
     return null;
   }
   return (
-    <Row justifyContent="space-between" alignItems="flex-start" gap="l">
-      <Text variant="note" maxWidth="50%">
-        {label}
-      </Text>
+    <Box
+      flexDirection="row"
+      flexWrap="wrap"
+      justifyContent="space-between"
+      alignItems="flex-start"
+      columnGap="l"
+    >
+      <Text variant="note">{label}</Text>
       {typeof children === 'object' ? (
         children
       ) : (
-        <Text variant="smallLabel" textAlign="right" flex={1}>
+        <Text
+          variant="smallLabel"
+          textAlign="right"
+          flexGrow={1}
+          flexShrink={1}
+        >
           {children}
         </Text>
       )}
-    </Row>
+    </Box>
   );
 }

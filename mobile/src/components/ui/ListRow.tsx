@@ -57,7 +57,8 @@ export function ListRow({
           {title}
         </Text>
         {detail ? (
-          <Text variant="note" numberOfLines={3}>
+          // One long word, such as an address, reads better cut short than broken.
+          <Text variant="note" numberOfLines={/\s/.test(detail) ? 3 : 1}>
             {detail}
           </Text>
         ) : null}

@@ -143,7 +143,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
       <Row gap="none" aria-hidden>
         {WEEK.map(day => (
           <Text key={day} variant="caption" textAlign="center" flex={1}>
-            {format.pattern(day, 'EEEEEE')}
+            {format.pattern(day, 'EEE')}
           </Text>
         ))}
       </Row>

@@ -11,14 +11,16 @@ interface Total {
 
 export function Totals({ items }: { items: readonly Total[] }): ReactElement {
   return (
-    <Box {...outlined} flexDirection="row" flexWrap="wrap" padding="s">
+    <Box {...outlined} flexDirection="row" flexWrap="wrap" padding="xs">
       {items.map(({ label, value, color }) => (
         <Box
           key={label}
           accessible
           flexGrow={1}
+          minWidth={52}
           alignItems="center"
-          padding="xs"
+          paddingHorizontal="xs"
+          paddingVertical="s"
           gap="xs"
         >
           <Text variant="caption">{label}</Text>

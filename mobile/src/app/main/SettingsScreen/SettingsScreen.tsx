@@ -1,10 +1,10 @@
 import { localeSchema } from '@flight-school/domain/people';
 import type { ReactElement } from 'react';
 import {
-  Badge,
   Box,
   Button,
   Card,
+  Fact,
   Screen,
   Segmented,
 } from '../../../components';
@@ -51,9 +51,10 @@ export function SettingsScreen({
       <Card
         icon="account-outline"
         title={user.name}
-        detail={user.email}
-        right={<Badge label={t(`common.roles.${user.role}`)} />}
-      />
+        detail={t(`common.roles.${user.role}`)}
+      >
+        <Fact label={t('account.email')}>{user.email}</Fact>
+      </Card>
       <Segmented
         label={t('account.language')}
         value={language}

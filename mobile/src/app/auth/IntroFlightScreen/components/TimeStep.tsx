@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS, shiftDate } from '@flight-school/domain/time';
 import type { ReactElement } from 'react';
 import {
   Banner,
+  Box,
   Button,
   MonthCalendar,
   Screen,
@@ -14,6 +15,7 @@ import { useToday } from '../../../../hooks/useNow';
 import { useRead } from '../../../../hooks/useRead';
 import { useSchool } from '../../../../hooks/useSchool';
 import { readIntroSlots } from '../../../../services/intro/introService';
+import { spacing } from '../../../../styles/spacing';
 import { useT } from '../../../../translation/useT';
 import { useAppNavigation } from '../../../navigation/params';
 
@@ -24,6 +26,8 @@ interface TimeStepProps {
   /** Why the guest has to choose again. */
   refusal: string | null;
 }
+
+const WIDER = { marginHorizontal: -spacing.m };
 
 export function TimeStep({
   date,
@@ -45,12 +49,15 @@ export function TimeStep({
       <Text color="muted">
         {t('intro.lead', { length: format.duration(introMin) })}
       </Text>
-      <MonthCalendar
-        value={date}
-        onChange={onDate}
-        min={today}
-        max={shiftDate(today, MAX_AHEAD_MS / DAY_MS)}
-      />
+      {/* Seven days of a thumb's width need the page's margins on a small phone. */}
+      <Box style={WIDER}>
+        <MonthCalendar
+          value={date}
+          onChange={onDate}
+          min={today}
+          max={shiftDate(today, MAX_AHEAD_MS / DAY_MS)}
+        />
+      </Box>
       <SlotChoice query={slots} date={date} value={null} onChange={onStart} />
       <Button
         variant="link"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Badge, ListRow, ListScreen, Text } from '../../../../components';
+import { Badge, Box, ListRow, ListScreen, Text } from '../../../../components';
 import { useRead } from '../../../../hooks/useRead';
 import { readRanking } from '../../../../services/challenges/challengeService';
 import { useT } from '../../../../translation/useT';
@@ -17,7 +17,10 @@ export function RankingScreen(): ReactElement {
       header={
         ranking && (
           <>
-            <OwnStanding ranking={ranking} />
+            {/* Nothing else here takes the focus that a keyboard needs to scroll. */}
+            <Box tabIndex={0}>
+              <OwnStanding ranking={ranking} />
+            </Box>
             <Text variant="note">
               {t('challenges.ranking.rules', ranking.season)}
             </Text>

@@ -33,25 +33,24 @@ function RecordLinks({ userId }: { userId: string }): ReactElement {
     <Box gap="s">
       <Card
         icon="wallet-outline"
+        tone="violet"
         title={t('admin.people.wallet')}
         detail={t('admin.people.walletHint')}
         onPress={() => navigate('MemberWallet', { userId })}
       />
       <Card
         icon="school-outline"
-        tone="violet"
         title={t('admin.people.training')}
         onPress={() => navigate('MemberTraining', { userId })}
       />
       <Card
-        icon="book-open-outline"
-        tone="teal"
+        icon="notebook-outline"
         title={t('admin.people.log')}
         onPress={() => navigate('FlightLog', { userId })}
       />
       <Card
         icon="card-account-details-outline"
-        tone="blue"
+        tone="orange"
         title={t('documents.title')}
         onPress={() => navigate('MemberDocuments', { userId })}
       />

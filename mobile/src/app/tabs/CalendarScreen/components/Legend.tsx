@@ -92,9 +92,12 @@ export const LegendButton = memo((): ReactElement => {
           {kinds.map(kind => (
             <Sample key={kind} kind={kind} />
           ))}
-          <Text variant="caption">
-            {t('booking.legend.tips', { zone: timeZone })}
-          </Text>
+          {/* Takes the focus, so that a keyboard can scroll to the end. */}
+          <Box tabIndex={0}>
+            <Text variant="caption">
+              {t('booking.legend.tips', { zone: timeZone })}
+            </Text>
+          </Box>
         </Dialog>
       )}
     </>

@@ -18,7 +18,7 @@ function HoursTile(): ReactElement {
   return (
     <Tile
       icon="wallet-outline"
-      tone={wallet && wallet.availableMin < 0 ? 'error' : 'teal'}
+      tone={wallet && wallet.availableMin < 0 ? 'error' : 'violet'}
       label={t('dashboard.hours.balance')}
       value={wallet ? format.duration(wallet.balanceMin) : '–'}
       note={

@@ -44,8 +44,7 @@ export function LooseEnds({ review }: ChecklistProps): ReactElement {
       )}
       {logEntries > 0 && (
         <Card
-          icon="book-open-outline"
-          tone="teal"
+          icon="notebook-outline"
           title={t('deletion.before.record')}
           detail={t('deletion.before.flights', { count: logEntries })}
         >
