@@ -55,7 +55,6 @@ export const del = <Reply>(
   schema,
 });
 
-/** For the few transfers that a native module makes in place of this client. */
 export function authHeaders(): { Authorization?: string } {
   const { token } = useSession.getState();
   return token ? { Authorization: `Bearer ${token}` } : {};

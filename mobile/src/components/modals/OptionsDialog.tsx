@@ -1,3 +1,4 @@
+import { searchKey } from '@flight-school/domain/fields';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useT } from '../../translation/useT';
@@ -35,14 +36,6 @@ interface OptionsDialogProps<Value> {
 
 const SEARCH_FROM_OPTIONS = 9;
 
-// Ł is the one Polish letter that does not decompose.
-const fold = (text: string): string =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ł/g, 'l');
-
 export function OptionsDialog<Value>({
   title,
   options,
@@ -55,12 +48,12 @@ export function OptionsDialog<Value>({
   const [search, setSearch] = useState('');
   const searchable =
     remote !== undefined || options.length >= SEARCH_FROM_OPTIONS;
-  const sought = fold(search.trim());
+  const sought = searchKey(search.trim());
   const shown =
     remote || !sought
       ? options
       : options.filter(({ label, detail = '' }) =>
-          fold(`${label} ${detail}`).includes(sought),
+          searchKey(`${label} ${detail}`).includes(sought),
         );
 
   return (
