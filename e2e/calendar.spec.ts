@@ -79,7 +79,7 @@ test('arrows, swipes, the month, the week and Today all move the page', async ({
   await drag(page, title(page), -90);
   await expect(title(page)).toContainText('Friday');
   // The first drag is spent on scrolling back to the morning.
-  await drag(page, button(page, 'SP-TWO, Free, 10:00–11:00'), 200);
+  await drag(page, button(page, 'SP-TWO, Free, 09:00–10:00'), 240);
   await expect(button(page, 'SP-TWO, Free, 07:00–08:00')).toBeInViewport();
   await expect(title(page)).toContainText('Friday');
   await drag(page, button(page, 'SP-TWO, Free, 08:00–09:00'), 120);
@@ -279,3 +279,53 @@ for (const { date, hours, cell, booked } of [
     expect((await pilot.ok.get('/bookings')).items).toMatchObject([booked]);
   });
 }
+
+test('a finger turns the page on the date, past the edge of the day and on the week', async ({
+  school,
+  openApp,
+}) => {
+  const { student } = await addLessonCast(school);
+  const page = await openApp(student, 'calendar?date=2030-06-14', {
+    hasTouch: true,
+    isMobile: true,
+  });
+  const devTools = await page.context().newCDPSession(page);
+  async function swipe(over, across, down = 0) {
+    const box = await over.boundingBox();
+    const [x, y] = [across < 0 ? 300 : 120, box.y + box.height / 2];
+    const touch = (type, ...touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await touch('touchStart', { x, y });
+    for (const share of [0.2, 0.4, 0.6, 0.8, 1]) {
+      await touch('touchMove', { x: x + across * share, y: y + down * share });
+    }
+    await touch('touchEnd');
+  }
+  const firstHour = button(page, 'SP-TWO, Free, 07:00–08:00');
+  await expect(firstHour).toBeInViewport();
+
+  await swipe(title(page), -120);
+  await expect(title(page)).toContainText('Saturday');
+  await swipe(firstHour, 120);
+  await expect(title(page)).toContainText('Friday');
+  // Neither scrolling down nor scrolling the hours turns it.
+  await swipe(firstHour, 70, 150);
+  await swipe(firstHour, -200);
+  await expect(firstHour).not.toBeInViewport();
+  await expect(title(page)).toContainText('Friday');
+
+  await button(page, 'Show the week').click();
+  await swipe(button(page, /^SP-TWO, Friday 14 June/), -120);
+  await expect(title(page)).toContainText('17 Jun – 23 Jun');
+});
+
+test('a free half hour is wide enough for a thumb', async ({
+  school,
+  openApp,
+}) => {
+  const { student, bookLesson } = await addLessonCast(school);
+  await bookLesson(2, '07:30', '08:30');
+  const page = await openApp(student, 'calendar?date=2030-06-14');
+  const gap = button(page, 'SP-ONE, Free, 07:00–07:30');
+  expect((await gap.boundingBox()).width).toBeGreaterThanOrEqual(44);
+});

@@ -27,6 +27,8 @@ body,
 #root {
   height: 100%;
   margin: 0;
+  /* A sideways swipe turns the calendar's page, not the browser's history. */
+  overscroll-behavior-x: none;
 }
 
 body {

@@ -79,6 +79,7 @@ export function CalendarScreen(): ReactElement {
     <Frame query={week}>
       <GestureDetector gesture={paging.swipe} touchAction="pan-y">
         <View
+          {...paging.touches}
           style={styles.fill}
           onLayout={({ nativeEvent: { layout } }) =>
             setWidth(last => layout.width || last)

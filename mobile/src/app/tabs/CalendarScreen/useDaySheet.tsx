@@ -13,7 +13,7 @@ import { useUser } from '../../../hooks/useUser';
 import { useStyles } from '../../../styles/useStyles';
 import { axisOf, clip, nightsIn } from '../../../utils/calendar/dayAxis';
 import { entriesOf, type Schedule } from '../../../utils/calendar/schedule';
-import { DayLane, type LaneActions } from './components/DayLane';
+import { DayLane, type Day, type LaneActions } from './components/DayLane';
 import type { Sheet } from './components/Grid';
 import { Line } from './components/RowLabel';
 import { gridStyles, MIN_HOUR_WIDTH } from './styles/Grid.styles';
@@ -40,20 +40,34 @@ export function useDaySheet(
   const wording = useWording();
 
   const { axis, nights, place } = useMemo(() => {
-    const day = axisOf(date, school, schedule);
+    const shown = axisOf(date, school, schedule);
     const perMs = Math.max(
       MIN_HOUR_WIDTH / HOUR_MS,
-      viewWidth / (day.end - day.start),
+      viewWidth / (shown.end - shown.start),
     );
     return {
-      axis: day,
-      nights: nightsIn(day, school),
+      axis: shown,
+      nights: nightsIn(shown, school),
       place: ({ start, end }: Span) => ({
-        left: (start - day.start) * perMs,
+        left: (start - shown.start) * perMs,
         width: (end - start) * perMs,
       }),
     };
   }, [date, school, schedule, viewWidth]);
+
+  const nextStep = ceilToStep(now);
+  const day = useMemo(
+    (): Day => ({
+      ...actions,
+      schedule,
+      axis,
+      place,
+      wording,
+      scrollX,
+      now: nextStep,
+    }),
+    [actions, schedule, axis, place, wording, scrollX, nextStep],
+  );
 
   const { width } = place(axis);
   const leftOf = (instant: number): { left: number } => ({
@@ -67,7 +81,7 @@ export function useDaySheet(
     ({ start, end }) => start === axis.start && end < axis.end,
   )?.end;
   const focus = isRunning
-    ? ceilToStep(now)
+    ? nextStep
     : (ownFlights[0]?.start ?? firstLight ?? axis.start);
   const focusHour = axis.hours.filter(hour => hour < focus).pop() ?? axis.start;
 
@@ -116,12 +130,6 @@ export function useDaySheet(
     overlay: isRunning && (
       <View style={[styles.band, styles.now, leftOf(now)]} />
     ),
-    renderLane: (row, sight) => (
-      <DayLane
-        {...{ row, sight, schedule, axis, place, wording, scrollX }}
-        {...actions}
-        now={ceilToStep(now)}
-      />
-    ),
+    renderLane: (row, sight) => <DayLane {...{ row, day, sight }} />,
   };
 }

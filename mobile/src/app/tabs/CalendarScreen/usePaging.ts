@@ -1,11 +1,17 @@
 import {
+  useCallback,
   useMemo,
   useRef,
   useState,
   type ComponentRef,
   type RefObject,
 } from 'react';
-import { Animated, type ScrollView } from 'react-native';
+import {
+  Animated,
+  Platform,
+  type ScrollView,
+  type ViewProps,
+} from 'react-native';
 import {
   PointerType,
   useNativeGesture,
@@ -20,9 +26,13 @@ type Scroller = ComponentRef<typeof ScrollView>;
 
 const SLOP = 16;
 const SWIPE_DISTANCE = 56;
+// A browser ends the gesture once it takes a finger for scrolling, but still reports the touches.
+const FOLLOWS_TOUCHES = Platform.OS === 'web';
 
 export interface Paging {
   swipe: PanGesture;
+  /** For the view that `swipe` watches. */
+  touches: Pick<ViewProps, 'onTouchStart' | 'onTouchEnd'>;
   /** The sideways scrolling of the hours, and how far that has gone. */
   scroll: NativeGesture;
   scroller: RefObject<Scroller | null>;
@@ -38,6 +48,18 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
   const [animatedX] = useState(() => new Animated.Value(0));
   const scrolledAtTouch = useRef(0);
   const isOnLanes = useRef(false);
+  // React also hands us the touches of a dialog over the calendar, which begin no gesture.
+  const hasBegun = useRef(false);
+  const finishDrag = useCallback(
+    (distance: number) => {
+      const hasScrolled =
+        Math.abs(scrolledX.current - scrolledAtTouch.current) > 1;
+      if (!hasScrolled && Math.abs(distance) > SWIPE_DISTANCE) {
+        onTurn(-Math.sign(distance));
+      }
+    },
+    [onTurn],
+  );
   // A new config is applied to the views again, which is slow.
   const scroll = useNativeGesture(
     useMemo(
@@ -56,6 +78,7 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
         failOffsetY: [-SLOP, SLOP],
         simultaneousWith: scroll,
         onBegin() {
+          hasBegun.current = true;
           scrolledAtTouch.current = scrolledX.current;
         },
         onUpdate({ pointerType, translationX }) {
@@ -67,25 +90,42 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
         },
         onFinalize() {
           isOnLanes.current = false;
+          hasBegun.current = false;
         },
-        onDeactivate({ translationX, canceled }) {
+        onDeactivate({ pointerType, translationX, canceled }) {
           ignoreClick();
-          const hasScrolled =
-            Math.abs(scrolledX.current - scrolledAtTouch.current) > 1;
-          if (
-            !canceled &&
-            !hasScrolled &&
-            Math.abs(translationX) > SWIPE_DISTANCE
-          ) {
-            onTurn(-Math.sign(translationX));
+          const isLeftToTouches =
+            FOLLOWS_TOUCHES && pointerType !== PointerType.MOUSE;
+          if (!canceled && !isLeftToTouches) {
+            finishDrag(translationX);
           }
         },
       }),
-      [scroll, onTurn],
+      [scroll, finishDrag],
     ),
   );
+  const touches = useMemo((): Paging['touches'] => {
+    let from: { pageX: number; pageY: number } | undefined;
+    return FOLLOWS_TOUCHES
+      ? {
+          onTouchStart({ nativeEvent }) {
+            const [first, second] = nativeEvent.touches;
+            from = hasBegun.current && !second ? first : undefined;
+          },
+          onTouchEnd({ nativeEvent }) {
+            const [to] = nativeEvent.changedTouches;
+            if (from && to) {
+              const across = to.pageX - from.pageX;
+              if (Math.abs(across) > 2 * Math.abs(to.pageY - from.pageY)) {
+                finishDrag(across);
+              }
+            }
+          },
+        }
+      : {};
+  }, [finishDrag]);
   return useMemo(
-    () => ({ swipe, scroll, scroller, scrolledX, animatedX }),
-    [swipe, scroll, animatedX],
+    () => ({ swipe, touches, scroll, scroller, scrolledX, animatedX }),
+    [swipe, touches, scroll, animatedX],
   );
 }

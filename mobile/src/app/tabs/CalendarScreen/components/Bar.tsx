@@ -28,7 +28,7 @@ interface BarProps {
 }
 
 const LEAST_WIDTH_FOR_WORDS = 56;
-const LEAST_WIDTH_TO_FOLLOW = 120;
+const LEAST_WIDTH_TO_FOLLOW = 170;
 const STRIPE_GAP = 9;
 
 export function Stripes({ width }: { width: number }): ReactElement {
@@ -81,20 +81,20 @@ export function Bar({
   const styles = useStyles(gridStyles);
   const { ground, ink } = useStyles(lookStyles)[look];
   const isNarrow = width < LEAST_WIDTH_FOR_WORDS;
+  const followsScroll = width >= LEAST_WIDTH_TO_FOLLOW;
   const lines = (
     <>
       <Line style={[styles.first, ink]}>{first}</Line>
       {second ? <Line style={[styles.second, ink]}>{second}</Line> : null}
     </>
   );
-  const words =
-    width < LEAST_WIDTH_TO_FOLLOW ? (
-      lines
-    ) : (
-      <Animated.View style={keptInView(scrollX, left, width)}>
-        {lines}
-      </Animated.View>
-    );
+  const words = followsScroll ? (
+    <Animated.View style={keptInView(scrollX, left, width)}>
+      {lines}
+    </Animated.View>
+  ) : (
+    lines
+  );
   return (
     <Pressable
       role="button"
@@ -104,6 +104,7 @@ export function Bar({
         styles.bar,
         ground,
         { left: left + 1, width: width - 1 },
+        (followsScroll || look === 'blocked') && styles.clipped,
         isNarrow && styles.narrow,
         cutStart && styles.cutStart,
         cutEnd && styles.cutEnd,

@@ -1,9 +1,13 @@
 import type { Span } from '@flight-school/domain/time';
-import { memo, type ReactElement } from 'react';
-import { Pressable, type Animated } from 'react-native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { Pressable, Text, type Animated } from 'react-native';
 import { useStyles } from '../../../../styles/useStyles';
 import { clip, type DayAxis } from '../../../../utils/calendar/dayAxis';
-import { cellsIn, gapsIn } from '../../../../utils/calendar/freeTime';
+import {
+  cellsIn,
+  gapsIn,
+  type FreeCell,
+} from '../../../../utils/calendar/freeTime';
 import type { GridRow } from '../../../../utils/calendar/rows';
 import {
   entriesOf,
@@ -15,16 +19,14 @@ import { lookOf } from '../styles/looks';
 import type { Wording } from '../useWording';
 import { Bar } from './Bar';
 import { Deferred, type Extent } from './Deferred';
-import { Line } from './RowLabel';
 
 export interface LaneActions {
   onFree(row: GridRow, offer: Span): void;
   onTaken(row: GridRow, entry: Entry): void;
 }
 
-interface DayLaneProps extends LaneActions {
-  row: GridRow;
-  sight: Extent | undefined;
+/** What the cells of every lane share on one day. */
+export interface Day extends LaneActions {
   schedule: Schedule;
   axis: DayAxis;
   place(span: Span): { left: number; width: number };
@@ -34,81 +36,103 @@ interface DayLaneProps extends LaneActions {
   scrollX: Animated.Value;
 }
 
+interface LaneProps {
+  row: GridRow;
+  day: Day;
+}
+
+function Free({
+  row,
+  day,
+  cell,
+}: LaneProps & { cell: FreeCell }): ReactElement {
+  const styles = useStyles(gridStyles);
+  return (
+    <Pressable
+      role="button"
+      aria-label={day.wording.free(row, cell)}
+      onPress={() =>
+        day.onFree(row, { start: cell.start, end: cell.offeredEnd })
+      }
+      style={({ pressed }) => [
+        styles.free,
+        day.place(cell),
+        pressed && styles.freePressed,
+      ]}
+    >
+      <Text aria-hidden allowFontScaling={false} style={styles.plus}>
+        +
+      </Text>
+    </Pressable>
+  );
+}
+
+function Taken({
+  row,
+  day,
+  entry,
+}: LaneProps & { entry: Entry }): ReactElement {
+  const cutStart = entry.start < day.axis.start;
+  const cutEnd = entry.end > day.axis.end;
+  return (
+    <Bar
+      {...{ cutStart, cutEnd }}
+      scrollX={day.scrollX}
+      look={lookOf(entry, day.now)}
+      onPress={() => day.onTaken(row, entry)}
+      {...day.place(clip(entry, day.axis))}
+      {...day.wording.taken(row, entry, cutStart || cutEnd)}
+    />
+  );
+}
+
 /**
- * Cells are keyed by time of day: another day reuses their views, and a refresh
- * cannot turn the one under a finger into another hour.
+ * Free cells are keyed by time of day: another day reuses their views, and a
+ * refresh cannot turn the one under a finger into another hour.
  */
+function cellsOf(
+  row: GridRow,
+  day: Day,
+): { key: string; span: Span; content: ReactElement }[] {
+  const { schedule, axis, now } = day;
+  const entries = entriesOf(schedule, row.id, axis);
+  const free = row.active
+    ? gapsIn(axis.opening, entries, now).flatMap(gap => cellsIn(gap, axis))
+    : [];
+  // A displaced booking lies on top of its block.
+  const bars = [
+    ...entries.filter(entry => entry.kind === 'blocked'),
+    ...entries.filter(entry => entry.kind !== 'blocked'),
+  ];
+  return [
+    ...free.map(cell => ({
+      key: `free ${cell.start - axis.start}`,
+      span: cell,
+      content: <Free {...{ row, day, cell }} />,
+    })),
+    ...bars.map((entry, index) => ({
+      key: `taken ${index}`,
+      span: entry,
+      content: <Taken {...{ row, day, entry }} />,
+    })),
+  ];
+}
+
 export const DayLane = memo(
   ({
     row,
+    day,
     sight,
-    schedule,
-    axis,
-    place,
-    now,
-    wording,
-    scrollX,
-    onFree,
-    onTaken,
-  }: DayLaneProps): ReactElement => {
-    const styles = useStyles(gridStyles);
-    const entries = entriesOf(schedule, row.id, axis);
-    const free = row.active
-      ? gapsIn(axis.opening, entries, now).flatMap(gap => cellsIn(gap, axis))
-      : [];
-    // A displaced booking lies on top of its block.
-    const bars = [
-      ...entries.filter(entry => entry.kind === 'blocked'),
-      ...entries.filter(entry => entry.kind !== 'blocked'),
-    ];
-
-    const extentOf = (span: Span): Extent => {
-      const { left, width } = place(span);
-      return { from: left, to: left + width };
-    };
-
-    return (
-      <>
-        {free.map(cell => (
-          <Deferred
-            key={cell.start - axis.start}
-            sight={sight}
-            {...extentOf(cell)}
-          >
-            <Pressable
-              role="button"
-              aria-label={wording.free(row, cell)}
-              onPress={() =>
-                onFree(row, { start: cell.start, end: cell.offeredEnd })
-              }
-              style={({ pressed }) => [
-                styles.free,
-                place(cell),
-                pressed && styles.freePressed,
-              ]}
-            >
-              <Line aria-hidden style={styles.plus}>
-                +
-              </Line>
-            </Pressable>
+  }: LaneProps & { sight: Extent | undefined }): ReactElement[] =>
+    // The second pass gets the same elements, and so skips those that the first drew.
+    useMemo(() => cellsOf(row, day), [row, day]).map(
+      ({ key, span, content }) => {
+        const { left, width } = day.place(span);
+        return (
+          <Deferred key={key} sight={sight} from={left} to={left + width}>
+            {content}
           </Deferred>
-        ))}
-        {bars.map((entry, index) => {
-          const cutStart = entry.start < axis.start;
-          const cutEnd = entry.end > axis.end;
-          return (
-            <Deferred key={index} sight={sight} {...extentOf(entry)}>
-              <Bar
-                {...{ cutStart, cutEnd, scrollX }}
-                look={lookOf(entry, now)}
-                onPress={() => onTaken(row, entry)}
-                {...place(clip(entry, axis))}
-                {...wording.taken(row, entry, cutStart || cutEnd)}
-              />
-            </Deferred>
-          );
-        })}
-      </>
-    );
-  },
+        );
+      },
+    ),
 );

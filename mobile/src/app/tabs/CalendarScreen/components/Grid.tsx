@@ -52,7 +52,7 @@ interface GridProps {
 }
 
 /** Rows are drawn and dropped this many points at a time. */
-const WINDOW_STEP = 3 * ROW_HEIGHT;
+const WINDOW_STEP = 2 * ROW_HEIGHT;
 
 function placeRows(rows: readonly GridRow[]): {
   placed: { row: GridRow; top: number; opensGroup: boolean }[];

@@ -5,7 +5,8 @@ import { fonts, type Theme } from '../../../../styles/theme';
 export const LABEL_WIDTH = 80;
 export const ROW_HEIGHT = 52;
 export const GROUP_HEIGHT = 24;
-export const MIN_HOUR_WIDTH = 64;
+/** The shortest booking, half an hour, is then wide enough for a thumb. */
+export const MIN_HOUR_WIDTH = 2 * (TOUCH_SIZE + 1);
 /** Rows have a fixed height, which two lines of this size still fit. */
 export const MAX_TEXT_SCALE = 1.3;
 
@@ -97,9 +98,10 @@ export const gridStyles = themed(({ colors }) =>
       bottom: INSET,
       justifyContent: 'center',
       paddingLeft: spacing.xs,
-      overflow: 'hidden',
       borderRadius: 6,
     },
+    // Clipping to round corners is slow to draw, so only bars that can spill have it.
+    clipped: { overflow: 'hidden' },
     narrow: { alignItems: 'center', paddingLeft: 0 },
     cutStart: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
     cutEnd: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
