@@ -1,7 +1,7 @@
 import { ThemeProvider } from '@shopify/restyle';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -13,13 +13,15 @@ import { Root } from './src/app/Root';
 import { queryClient } from './src/services/queryClient';
 import { usePreferences } from './src/store/preferences';
 import { themes } from './src/styles/theme';
+import { TranslateContext } from './src/translation/useT';
 
 export default function App(): ReactElement {
   const theme = usePreferences(state => state.theme);
+  const { t } = useTranslation(undefined, { i18n });
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
+        <TranslateContext value={t}>
           <ThemeProvider theme={themes[theme]}>
             <QueryClientProvider client={queryClient}>
               <StatusBar
@@ -28,7 +30,7 @@ export default function App(): ReactElement {
               <Root />
             </QueryClientProvider>
           </ThemeProvider>
-        </I18nextProvider>
+        </TranslateContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,6 +1,6 @@
 import type { Locale } from '@flight-school/domain/people';
-import type { ParseKeys, TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import i18n, { type ParseKeys, type TFunction } from 'i18next';
+import { createContext, useContext } from 'react';
 import type { en } from './locales/en';
 
 declare module 'i18next' {
@@ -13,7 +13,13 @@ declare module 'i18next' {
 export type TextKey = ParseKeys;
 export type Translate = TFunction;
 
-export const useT = (): Translate => useTranslation().t;
+/** Holds the app's one `useTranslation`, which is too slow to mount in every row and label. */
+export const TranslateContext = createContext<Translate>(i18n.t);
 
-export const useLanguage = (): Locale =>
-  useTranslation().i18n.language as Locale;
+export const useT = (): Translate => useContext(TranslateContext);
+
+export function useLanguage(): Locale {
+  // `t` changes with the language.
+  useT();
+  return i18n.language as Locale;
+}

@@ -37,6 +37,9 @@ const styles = StyleSheet.create({
 // New rows at the top should show, not push the list up out of sight.
 const FREE_SCROLL = { disabled: true };
 
+// The phones' default. In a browser it would be twice this.
+const DRAW_DISTANCE = 250;
+
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
 /** A virtualised list that loads its next page as the end nears. */
@@ -58,6 +61,7 @@ export function ListScreen<Item>({
     <Frame {...frame} query={query}>
       <FlashList
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
         contentContainerStyle={styles.content}

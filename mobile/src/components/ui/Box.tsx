@@ -1,9 +1,15 @@
-import { createBox } from '@shopify/restyle';
-import type { ComponentProps, ReactElement } from 'react';
+import {
+  boxRestyleFunctions,
+  type BoxProps as StyleProps,
+} from '@shopify/restyle';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { restyled } from '../../styles/restyled';
 import type { Theme } from '../../styles/theme';
 
-export const Box = createBox<Theme>();
-export type BoxProps = ComponentProps<typeof Box>;
+export type BoxProps = StyleProps<Theme> &
+  Omit<ViewProps, keyof StyleProps<Theme>>;
+export const Box = restyled<BoxProps>(boxRestyleFunctions, View);
 
 export function Row(props: BoxProps): ReactElement {
   return <Box flexDirection="row" alignItems="center" gap="m" {...props} />;

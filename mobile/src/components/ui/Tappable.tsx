@@ -1,4 +1,4 @@
-import { createBox, type BoxProps } from '@shopify/restyle';
+import { boxRestyleFunctions, type BoxProps } from '@shopify/restyle';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { restyled } from '../../styles/restyled';
 import { TOUCH_SIZE } from '../../styles/spacing';
 import type { Theme } from '../../styles/theme';
 
@@ -14,7 +15,10 @@ type PressProps = Omit<PressableProps, 'style' | 'children'> & {
   children?: ReactNode;
 };
 
-const PressableBox = createBox<Theme, PressProps>(Pressable);
+const PressableBox = restyled<PressProps & BoxProps<Theme>>(
+  boxRestyleFunctions,
+  Pressable,
+);
 
 const DIMMED = 0.45;
 const PRESSED = 0.65;

@@ -1,4 +1,9 @@
-import { createText } from '@shopify/restyle';
+import { textRestyleFunctions, type TextProps } from '@shopify/restyle';
+import { Text as PlainText, type TextProps as PlainProps } from 'react-native';
+import { restyled } from '../../styles/restyled';
 import type { Theme } from '../../styles/theme';
 
-export const Text = createText<Theme>();
+export const Text = restyled<TextProps<Theme> & PlainProps>(
+  textRestyleFunctions,
+  PlainText,
+);

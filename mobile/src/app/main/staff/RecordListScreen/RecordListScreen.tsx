@@ -48,18 +48,19 @@ export function RecordListScreen({
     entity === 'task' ? { assigneeId: user.id } : {},
   );
 
+  // Neither a keystroke nor a save waits for thousands of records to be sorted out.
   const sought = useDeferredValue(search);
+  const records = useDeferredValue(read.data) ?? read.data;
+  const known = useMemo(() => Object.keys(where), [where]);
   const byStatus = useMemo(() => {
-    const all = read.data
-      ? selectRecords(read.data, entity, sought, where)
-      : [];
+    const all = records ? selectRecords(records, entity, sought, where) : [];
     const having = (wanted: Status): typeof all =>
       all.filter(record => statusOf(record, today) === wanted);
     return new Map<Status | null, typeof all>([
       [null, all],
       ...statuses.map(wanted => [wanted, having(wanted)] as const),
     ]);
-  }, [read.data, entity, sought, where, statuses, today]);
+  }, [records, entity, sought, where, statuses, today]);
   const shown = byStatus.get(status) ?? [];
 
   const add =
@@ -102,9 +103,9 @@ export function RecordListScreen({
               label={t('crm.fields.status')}
               value={status}
               onChange={setStatus}
-              options={[...byStatus].map(([value, records]) => ({
+              options={[...byStatus].map(([value, { length }]) => ({
                 value,
-                label: `${value ? t(`crm.status.${value}`) : t('common.all')} · ${records.length}`,
+                label: `${value ? t(`crm.status.${value}`) : t('common.all')} · ${length}`,
               }))}
             />
           )}
@@ -128,10 +129,7 @@ export function RecordListScreen({
       }
       empty={sought || status ? noMatches : noneYet}
       renderItem={record => (
-        <RecordRow
-          {...{ entity, record, today, wording }}
-          known={Object.keys(where)}
-        />
+        <RecordRow {...{ entity, record, today, wording, known }} />
       )}
     />
   );

@@ -3,7 +3,7 @@ import type {
   Entity,
   StaffRecord,
 } from '@flight-school/domain/crmRecords';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Icon, ListRow, Tappable, Text } from '../../../../components';
 import { useT } from '../../../../translation/useT';
 import { useAppNavigation } from '../../../navigation/params';
@@ -66,47 +66,47 @@ function MoveButton({
   );
 }
 
-export function RecordRow({
-  entity,
-  record,
-  today,
-  wording,
-  known,
-}: RecordRowProps): ReactElement {
-  const t = useT();
-  const navigation = useAppNavigation();
-  const { caption, detail, icon, tone } = ENTITIES[entity];
-  const title = wording.title(record);
-  const status = statusOf(record, today);
-  const to = status && STATUSES[status].next;
+export const RecordRow = memo(
+  ({ entity, record, today, wording, known }: RecordRowProps): ReactElement => {
+    const t = useT();
+    const navigation = useAppNavigation();
+    const { caption, detail, icon, tone } = ENTITIES[entity];
+    const title = wording.title(record);
+    const status = statusOf(record, today);
+    const to = status && STATUSES[status].next;
 
-  const line = (fields: readonly FieldName[]): string =>
-    fields
-      .filter(field => !known.includes(field))
-      .map(field => {
-        const text = wording.value(record, field);
-        return text && field === 'dueOn' ? t('crm.due', { date: text }) : text;
-      })
-      .filter(Boolean)
-      .join(' · ');
+    const line = (fields: readonly FieldName[]): string =>
+      fields
+        .filter(field => !known.includes(field))
+        .map(field => {
+          const text = wording.value(record, field);
+          return text && field === 'dueOn'
+            ? t('crm.due', { date: text })
+            : text;
+        })
+        .filter(Boolean)
+        .join(' · ');
 
-  return (
-    <ListRow
-      title={title}
-      caption={line(caption)}
-      detail={line(detail)}
-      lit={record.syncState !== 'synced'}
-      icon={to ? undefined : icon}
-      tone={status ? STATUSES[status].tone : tone}
-      onPress={() => navigation.push('StaffRecord', { entity, id: record.id })}
-      action={
-        to &&
-        entity !== 'invoice' && (
-          <MoveButton key={record.id} {...{ entity, record, title, to }} />
-        )
-      }
-    >
-      <RecordBadges record={record} today={today} />
-    </ListRow>
-  );
-}
+    return (
+      <ListRow
+        title={title}
+        caption={line(caption)}
+        detail={line(detail)}
+        lit={record.syncState !== 'synced'}
+        icon={to ? undefined : icon}
+        tone={status ? STATUSES[status].tone : tone}
+        onPress={() =>
+          navigation.push('StaffRecord', { entity, id: record.id })
+        }
+        action={
+          to &&
+          entity !== 'invoice' && (
+            <MoveButton key={record.id} {...{ entity, record, title, to }} />
+          )
+        }
+      >
+        <RecordBadges record={record} today={today} />
+      </ListRow>
+    );
+  },
+);
