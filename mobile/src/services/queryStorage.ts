@@ -1,3 +1,4 @@
+import { addToGroup } from '@flight-school/domain/lists';
 import {
   experimental_createQueryPersister,
   type PersistedQuery,
@@ -48,8 +49,7 @@ const savedAt = (value: string | null | undefined): number =>
 export async function pruneStoredReplies(): Promise<void> {
   const bySubject = new Map<string, string[]>();
   for (const key of await keysUnder(PREFIX)) {
-    const subject = subjectOf(key);
-    bySubject.set(subject, [...(bySubject.get(subject) ?? []), key]);
+    addToGroup(bySubject, subjectOf(key), key);
   }
   for (const keys of bySubject.values()) {
     if (keys.length > KEPT_PER_SUBJECT) {

@@ -1,5 +1,6 @@
 import { titleOf, type StaffRecord } from '@flight-school/domain/crmRecords';
 import { searchKey } from '@flight-school/domain/fields';
+import { compareText } from '@flight-school/domain/lists';
 
 type Index = { key: string; record: StaffRecord }[];
 
@@ -22,7 +23,7 @@ function keyOf(record: StaffRecord): string {
 const buildIndex = (records: StaffRecord[]): Index =>
   records
     .map(record => ({ key: keyOf(record), record }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key !== b.key)));
+    .sort((a, b) => compareText(a.key, b.key));
 
 /** The records whose title, contact or source hold every word of `query`, in order of title. */
 export function searchRecords<Item extends StaffRecord>(

@@ -14,7 +14,7 @@ function byDueDate(a: Values, b: Values): number {
   return isSettled(a) - isSettled(b) || (isSettled(a) ? -order : order);
 }
 
-export const recordsOf = (
+const recordsOf = (
   records: Records,
   entity: Entity,
 ): ReadonlyMap<string, StaffRecord> => records[entity];
