@@ -66,7 +66,10 @@ export async function pick(page, label, option) {
 }
 
 export async function findViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe costs more than running it, so a page that has it gets an empty script.
+  const hasAxe = await page.evaluate(() => 'axe' in window);
+  const axeSource = hasAxe ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The app has no frames, so axe needs no second page to gather results in.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
