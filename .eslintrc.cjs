@@ -100,7 +100,7 @@ module.exports = {
     },
     {
       // These run under Vitest or Playwright, whose API is not Jest's.
-      files: ['domain/test/**', 'server/test/**', 'e2e/**'],
+      files: ['server/test/**', 'e2e/**'],
       rules: { 'jest/valid-expect': 'off', 'jest/no-disabled-tests': 'off' },
     },
 

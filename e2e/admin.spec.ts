@@ -6,6 +6,7 @@ import {
   pick,
   test,
 } from './support';
+import { expectStored } from './support/storage';
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 const fill = (page, name, text) =>
@@ -89,6 +90,7 @@ test('offline, a list shows its age after a restart and a form keeps its values'
   const page = await openApp(school.staff, 'staff/aircraft');
   await press(page, 'SP-OLD');
   await press(page, 'Back');
+  await expectStored(page, 'SP-OLD');
   await goOffline(page);
   await page.reload();
   await expect(

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS, toIso } from '@flight-school/domain/time';
 import { startWeatherSource } from '../server/test/support/weatherSource';
 import { test as base, expect, expectAccessible, goOffline } from './support';
 import { addLessonCast } from './support/booking';
+import { expectStored } from './support/storage';
 
 const test = base.extend({
   async source({}, use) {
@@ -92,6 +93,7 @@ test('each role sees its flights and what waits for it, offline too', async ({
   await expect(own.getByRole('button', flight)).toBeVisible();
   await expect(own.getByText('No data')).toBeVisible();
   await expect(own.getByRole('button', toConfirm)).toBeHidden();
+  await expectStored(own, '"/wallet"', '"/bookings"', '"/directory"');
   await goOffline(own);
   await own.reload();
   await expect(own.getByText(/^Offline\. Updated/)).toBeVisible();

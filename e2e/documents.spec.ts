@@ -7,6 +7,7 @@ import {
   upload,
 } from '../server/test/support/sampleFiles';
 import { expect, expectAccessible, goOffline, pick, test } from './support';
+import { expectStored } from './support/storage';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -115,6 +116,7 @@ test.describe('with an expired rating', () => {
       page.getByRole('button', { name: /^Open the file/ }),
     ).toBeHidden();
 
+    await expectStored(page, '"number":"SEP"');
     await goOffline(page);
     await page.reload();
     await edited.click();

@@ -172,7 +172,7 @@ test.describe('with a CRM', () => {
     await page.goto('staff/tasks');
     await button(page, 'Move Print flyers to Doing').click();
     await expect(row(page, 'Order food')).toBeHidden();
-    await choice(page, 'Everyone’s').click();
+    await choice(page, "Everyone's").click();
     await goOnline(page);
     await expect(row(page, 'Order food')).toContainText('Synced', {
       timeout: 20_000,

@@ -8,26 +8,7 @@ import {
   test,
 } from './support';
 import { button, shown } from './support/hours';
-
-/** Every value that the app has stored, by key. */
-const storedValues = page =>
-  page.evaluate(async () => {
-    const done = request =>
-      new Promise(
-        resolve => (request.onsuccess = () => resolve(request.result)),
-      );
-    const database = await done(window.indexedDB.open('flight-school'));
-    const [name] = database.objectStoreNames;
-    const store = database.transaction(name).objectStore(name);
-    const [keys, values] = await Promise.all(
-      [store.getAllKeys(), store.getAll()].map(done),
-    );
-    database.close();
-    return keys.map((key, index) => ({
-      key,
-      bytes: new Blob([values[index]]).size,
-    }));
-  });
+import { readStorage } from './support/storage';
 
 /** Opens the dashboard, waits for the background download and restarts offline. */
 async function openOffline(openApp, person) {
@@ -36,7 +17,7 @@ async function openOffline(openApp, person) {
   await expect
     .poll(
       async () =>
-        (await storedValues(page)).some(({ key }) =>
+        Object.keys(await readStorage(page)).some(key =>
           key.includes('/theory/bank'),
         ),
       { timeout: 60_000 },
@@ -195,7 +176,9 @@ test('10,000 questions work offline in small values, and only a change is downlo
     ...makeQuestions(10, 'Navigation'),
   ]);
   const page = await openOffline(openApp, await school.addPerson('student'));
-  const sizes = (await storedValues(page)).map(({ bytes }) => bytes);
+  const sizes = Object.values(await readStorage(page)).map(value =>
+    Buffer.byteLength(value),
+  );
   expect(Math.max(...sizes)).toBeLessThan(1_000_000);
   expect(sizes.reduce((sum, bytes) => sum + bytes)).toBeGreaterThan(4_000_000);
   await page.getByRole('radio', { name: 'All' }).click();

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, goOffline } from './support';
 import { button, fact, fillTime, shown, test } from './support/hours';
+import { expectStored } from './support/storage';
 
 test('the wallet explains held, expired and expiring minutes', async ({
   school,
@@ -115,7 +116,14 @@ test('the wallet and log are readable offline after a restart, with their age', 
   await file({ exerciseId: exerciseIds[0], remarks: 'Smooth turns' });
   const page = await openApp(student, 'training');
   await expect(fact(page, 'Exercises left')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expectStored(
+    page,
+    '"/wallet"',
+    '"/wallet/transactions"',
+    '"/log"',
+    '"/log/totals"',
+    '"/directory"',
+  );
   await goOffline(page);
   await page.clock.setFixedTime(Date.now() + 3.5 * 3_600_000);
 

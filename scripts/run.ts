@@ -5,16 +5,18 @@ import { once } from 'node:events';
 export async function run(
   program: string,
   args: string[],
-  options: SpawnOptions = {},
+  { input, ...options }: SpawnOptions & { input?: string } = {},
 ): Promise<string> {
   const child = spawn(program, args, {
-    stdio: ['ignore', 'pipe', 'pipe'],
+    stdio: [input === undefined ? 'ignore' : 'pipe', 'pipe', 'pipe'],
     ...options,
   });
   let output = '';
   let errors = '';
   child.stdout?.setEncoding('utf8').on('data', text => (output += text));
   child.stderr?.setEncoding('utf8').on('data', text => (errors += text));
+  // A program that fails before reading its input is reported by its exit code.
+  child.stdin?.on('error', () => {}).end(input);
   const [status] = await once(child, 'close');
   if (status !== 0) {
     throw new Error(`${program} ${args.join(' ')} failed\n${output}${errors}`);

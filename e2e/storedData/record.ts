@@ -18,7 +18,8 @@ import {
   standInOf,
 } from '../support/crm';
 import { button, fillTime, shown } from '../support/hours';
-import { preparePhone, readStorage, withRememberedCrm } from './phone';
+import { preparePhone, withRememberedCrm } from './phone';
+import { expectStored, readStorage } from '../support/storage';
 
 const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
 
@@ -35,14 +36,6 @@ test.use({
     await mailbox.close();
   },
 });
-
-const expectStored = (page, ...parts) =>
-  expect
-    .poll(async () => {
-      const stored = Object.entries(await readStorage(page)).join();
-      return parts.filter(part => !stored.includes(part));
-    })
-    .toEqual([]);
 
 /** Adds what `fillSchool` leaves out: training, a deleted account and a flight to file. */
 async function completeSchool(school) {

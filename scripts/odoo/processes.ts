@@ -1,6 +1,7 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { run as runProgram } from '../run';
 
 export const isRoot = process.getuid?.() === 0;
 
@@ -18,29 +19,8 @@ const KEPT_LOG_CHARS = 4000;
 const READY_TIMEOUT_MS = 120_000;
 const READY_POLL_MS = 100;
 
-/** Runs a program to its end and returns its output, or throws with what it complained of. */
-export async function run(
-  command: string,
-  args: string[],
-  { input, ...options }: SpawnOptions & { input?: string } = {},
-): Promise<string> {
-  const child = spawn(command, args, {
-    ...options,
-    signal: interrupted,
-    stdio: [input === undefined ? 'ignore' : 'pipe', 'pipe', 'pipe'],
-  });
-  let output = '';
-  let complaints = '';
-  child.stdout?.on('data', chunk => (output += chunk));
-  child.stderr?.on('data', chunk => (complaints += chunk));
-  // A program that fails before reading its input is reported by its exit code.
-  child.stdin?.on('error', () => {}).end(input);
-  const [code] = await once(child, 'close');
-  if (code !== 0) {
-    throw new Error(`${command} failed:\n${complaints.slice(-KEPT_LOG_CHARS)}`);
-  }
-  return output;
-}
+export const run: typeof runProgram = (program, args, options) =>
+  runProgram(program, args, { ...options, signal: interrupted });
 
 export interface Service {
   /** Rejects, with the end of its log, if the service ends without being stopped. */
