@@ -1,6 +1,8 @@
 import { DAY_MS } from '@flight-school/domain/time';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support';
 
+const inFlight = new WeakMap();
+
 /** Stands in for the device: it records what it shows, and its time can be moved. */
 async function standInDevice(page, permission) {
   await page.addInitScript(answer => {
@@ -16,11 +18,19 @@ async function standInDevice(page, permission) {
   }, permission);
   await page.clock.install();
   await page.reload();
+  const requests = new Set();
+  inFlight.set(page, requests);
+  page
+    .on('request', request => requests.add(request))
+    .on('requestfinished', request => requests.delete(request))
+    .on('requestfailed', request => requests.delete(request));
 }
 
 /** Offline, as a closed app is: a sync would set the clock back to the server's. */
 async function shownAfter(page, days) {
   await goOffline(page);
+  await expect.poll(() => inFlight.get(page).size).toBe(0);
+  await page.clock.runFor(1000);
   await page.clock.fastForward(days * DAY_MS);
   return page.evaluate(() => window.shown.map(({ title }) => title));
 }

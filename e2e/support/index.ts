@@ -66,6 +66,15 @@ export async function pick(page, label, option) {
 }
 
 export async function findViolations(page) {
+  // Text that is still fading in has too little contrast.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ effect, playState }) =>
+          playState !== 'running' || effect.getTiming().iterations === Infinity,
+      ),
+  );
   // Loading axe costs more than running it, so a page that has it gets an empty script.
   const hasAxe = await page.evaluate(() => 'axe' in window);
   const axeSource = hasAxe ? ';' : undefined;

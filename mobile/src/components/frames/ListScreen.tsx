@@ -6,6 +6,7 @@ import { Box } from '../ui/Box';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Spinner } from '../ui/Spinner';
 import { Frame, usePullToRefresh, type FrameProps } from './Frame';
+import { ListCell } from './ListCell';
 import { Pending, usableData, type Read } from './Loaded';
 
 interface Paging {
@@ -61,6 +62,7 @@ export function ListScreen<Item>({
     <Frame {...frame} query={query}>
       <FlashList
         data={rows}
+        CellRendererComponent={ListCell}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
