@@ -105,8 +105,6 @@ test('arrows, swipes, the month, the week and Today all move the page', async ({
 
   await button(page, 'Legend').click();
   await expect(page.getByRole('dialog')).toContainText('Europe/Warsaw');
-  // Contrast is judged once the dialog has faded in.
-  await page.waitForFunction(() => !window.document.getAnimations().length);
   await expectAccessible(page);
 });
 

@@ -43,12 +43,11 @@ export const minutesIn = ({ start, end }: Span): number =>
 export const ceilToStep = (instant: number): number =>
   Math.ceil(instant / STEP_MS) * STEP_MS;
 
-const MAX_REMEMBERED_OFFSETS = 100_000;
+const MAX_REMEMBERED_OFFSETS = 50_000;
 const offsets = new Map<string, number>();
 
-// Intl is slow, and a zone's offset only ever changes on a quarter hour.
-function wallClock(instant: number, zone: string): number {
-  const key = `${zone}${Math.floor(instant / STEP_MS)}`;
+function offsetAt(instant: number, zone: string): number {
+  const key = `${zone}${instant}`;
   let offset = offsets.get(key);
   if (offset === undefined) {
     if (offsets.size >= MAX_REMEMBERED_OFFSETS) {
@@ -57,7 +56,17 @@ function wallClock(instant: number, zone: string): number {
     offset = tzOffset(zone, new Date(instant)) * MINUTE_MS;
     offsets.set(key, offset);
   }
-  return instant + offset;
+  return offset;
+}
+
+// Intl is slow, so it is asked about whole days, and about quarter hours only
+// on a day when the clocks change.
+function wallClock(instant: number, zone: string): number {
+  const day = Math.floor(instant / DAY_MS) * DAY_MS;
+  const offset = offsetAt(day, zone);
+  return offset === offsetAt(day + DAY_MS, zone)
+    ? instant + offset
+    : instant + offsetAt(Math.floor(instant / STEP_MS) * STEP_MS, zone);
 }
 
 /** The `YYYY-MM-DD` date in the zone. */
