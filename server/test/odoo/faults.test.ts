@@ -133,6 +133,22 @@ describe.skipIf(!ODOO_URL)('the Odoo connector in trouble', () => {
     expect(rows.get(late)).toMatchObject({ values: { name: 'Late' } });
   });
 
+  it('18: polls every row when one stamp spans several pages', async () => {
+    const ids = [];
+    while (ids.length < 7) {
+      ids.push(await created(crm, 'lead', aLead()));
+    }
+    const { cursor } = await listAll(crm, 'lead');
+    await desk.script(
+      `env.cr.execute("UPDATE crm_lead SET name = 'Bulk', write_date = date_trunc('second', now() at time zone 'UTC') + interval '1 second' WHERE id IN (${ids})")`,
+    );
+    const inPairs = connect({}, { rows: 2, changes: 2, ids: 2 });
+    const { rows } = await listAll(inPairs, 'lead', cursor);
+    expect(ids.map(id => rows.get(id)?.values.name)).toEqual(
+      ids.map(() => 'Bulk'),
+    );
+  });
+
   it.each(['2001', '2099'])(
     'misses no change when replies are dated %s',
     async year => {
