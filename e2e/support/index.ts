@@ -5,6 +5,8 @@ import { startSchool } from '../../server/test/support/school';
 export { expect };
 export { PASSWORD } from '../../server/test/support/school';
 
+const FADE_MS = 500;
+
 const isApi = url => !/^\/app(\/|$)/.test(url.pathname);
 
 /** Runs in the page once, so that a sign-out or a reload behaves as it would. */
@@ -65,16 +67,7 @@ export async function pick(page, label, option) {
   await expect(dialog).toBeHidden();
 }
 
-export async function findViolations(page) {
-  // Text that is still fading in has too little contrast.
-  await page.waitForFunction(() =>
-    document
-      .getAnimations()
-      .every(
-        ({ effect, playState }) =>
-          playState !== 'running' || effect.getTiming().iterations === Infinity,
-      ),
-  );
+async function runAxe(page) {
   // Loading axe costs more than running it, so a page that has it gets an empty script.
   const hasAxe = await page.evaluate(() => 'axe' in window);
   const axeSource = hasAxe ? ';' : undefined;
@@ -87,6 +80,16 @@ export async function findViolations(page) {
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
   );
+}
+
+/** A dialog or toast has too little contrast while it fades, so a finding must outlast that. */
+export async function findViolations(page) {
+  let violations = await runAxe(page);
+  for (let look = 0; look < 2 && violations.length > 0; look++) {
+    await page.waitForTimeout(FADE_MS);
+    violations = await runAxe(page);
+  }
+  return violations;
 }
 
 export async function expectAccessible(page) {
