@@ -1,8 +1,8 @@
 import type { NewAttempt } from '@flight-school/domain/practice';
 import type { FlagChange } from '@flight-school/domain/questions';
+import { createTurns } from '@flight-school/domain/turns';
 import { create } from 'zustand';
 import { memberKey, storage } from '../platform/storage';
-import { createTurns } from '../utils/turns';
 import { JsonFolder } from './crm/jsonFolder';
 
 export interface Unsent {

@@ -1,7 +1,7 @@
+import { createTurns } from '@flight-school/domain/turns';
 import { create } from 'zustand';
 import { pushChannel } from '../../platform/pushChannel';
 import type { LocalReminder } from '../../platform/pushChannel/types';
-import { createTurns } from '../../utils/turns';
 
 /** `refused` stays false until there is something to remind of. */
 export const useReminderPermission = create(() => ({ refused: false }));

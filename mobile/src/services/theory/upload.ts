@@ -3,9 +3,9 @@ import {
   MAX_FLAG_CHANGES,
   type FlagChange,
 } from '@flight-school/domain/questions';
+import { createTurns } from '@flight-school/domain/turns';
 import { useSession } from '../../store/session';
 import { dropAttempt, dropFlags, readUnsent } from '../../store/theoryQueue';
-import { createTurns } from '../../utils/turns';
 import { send, type Call } from '../api';
 import { cacheReply, keyOf, queryClient, refreshReads } from '../queryClient';
 import {

@@ -5,12 +5,12 @@ import {
   type FieldValues,
 } from '@flight-school/domain/crmEdits';
 import { titleOf } from '@flight-school/domain/crmRecords';
+import { createTurns } from '@flight-school/domain/turns';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   createCrmService,
   type Transport,
 } from '../../services/crm/crmService';
-import { createTurns } from '../../utils/turns';
 import type { CrmData, CrmState, Link } from './crmState';
 import { EditQueue, isUnsent, type QueueEntry } from './editQueue';
 import type { KeyValueStorage } from './jsonFolder';

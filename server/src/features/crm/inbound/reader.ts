@@ -1,6 +1,7 @@
 import { entitySchema, type Entity } from '@flight-school/domain/crmRecords';
 import type { Failure } from '@flight-school/domain/crmSync';
 import { HOUR_MS, MINUTE_MS } from '@flight-school/domain/time';
+import { createTurns } from '@flight-school/domain/turns';
 import type { Services, Unit, View } from '../../../services';
 import { CrmFault, CrmRefusal, type ChangePage } from '../connector';
 import type { CrmLink } from '../link';
@@ -53,7 +54,7 @@ async function claimTurn(unit: Unit): Promise<Depth | null> {
 
 /** Brings the CRM's changes here. */
 export class CrmReader {
-  private lastPoll: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createTurns();
   private stopped = false;
 
   constructor(
@@ -71,9 +72,7 @@ export class CrmReader {
 
   /** Waits for a poll in progress, then makes its own. Resolves with what went wrong, if anything. */
   poll(depth: Depth): Promise<Failure | null> {
-    const poll = this.lastPoll.then(() => this.pollNow(depth));
-    this.lastPoll = poll.catch(() => null);
-    return poll;
+    return this.inTurn(() => this.pollNow(depth));
   }
 
   stop(): void {

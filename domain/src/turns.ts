@@ -1,4 +1,4 @@
-type InTurn = (work: () => Promise<void>) => Promise<void>;
+type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** A queue that runs one piece of work at a time, and goes on after a failure. */
 export function createTurns(): InTurn {
