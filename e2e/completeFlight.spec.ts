@@ -74,7 +74,7 @@ test('a hire is solo and PIC time, and an overrun is confirmed first', async ({
   await button(page, 'Complete and log').click();
   await button(page, 'That is right').click();
 
-  await expect(shown(page, 'Flight logged')).toBeVisible();
+  await expect(shown(page, 'Flight completed')).toBeVisible();
   expect((await pilot.ok.get('/log')).items).toMatchObject([
     { dualMin: 0, soloMin: 70, picMin: 70, assessment: null },
   ]);
@@ -98,7 +98,7 @@ test('impossible times are explained, and an unsatisfactory flight ticks nothing
   await page.getByRole('radio', { name: 'Unsatisfactory' }).click();
   await expect(page.getByRole('checkbox')).toBeHidden();
   await button(page, 'Complete and log').click();
-  await expect(shown(page, 'Flight logged')).toBeVisible();
+  await expect(shown(page, 'Flight completed')).toBeVisible();
   expect((await lessons.student.ok.get('/training')).exercisesLeft).toBe(3);
 });
 
@@ -140,5 +140,5 @@ test('offline, completing is blocked and the draft waits for its owner', async (
   await expect.poll(lessons.balance).toBe(555);
 
   await page.goto(path);
-  await expect(shown(page, 'already in the log')).toBeVisible();
+  await expect(shown(page, 'already completed')).toBeVisible();
 });

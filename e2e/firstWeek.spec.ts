@@ -134,7 +134,12 @@ test('an empty school lives its first week through the screens alone', async ({
   await test.step('Tuesday: the pilot overruns the wallet, and staff settle it', async () => {
     setClock(11, '11:30');
     await openTab(pilot, 'Dashboard');
-    await press(pilot, /Flights to close/, /Tue 11 Jun/, 'Complete the flight');
+    await press(
+      pilot,
+      /Flights to complete/,
+      /Tue 11 Jun/,
+      'Complete the flight',
+    );
     await fillTime(pilot, 'Solo', 80);
     await press(pilot, 'Complete and log', 'That is right');
     await see(pilot, 'Open the log entry');
@@ -182,7 +187,7 @@ test('an empty school lives its first week through the screens alone', async ({
     await openTab(instructor, 'Dashboard');
     await press(
       instructor,
-      /Flights to close/,
+      /Flights to complete/,
       /09:00–10:00/,
       'Complete the flight',
     );

@@ -56,13 +56,13 @@ test('a pilot cannot hand minutes back to their own wallet', async ({
   await expect(button(page, 'Save')).toBeDisabled();
 });
 
-test("an instructor files an own student's unbooked flight and assesses it later", async ({
+test("an instructor logs an own student's unbooked flight and assesses it later", async ({
   lessons: { student, instructor, aircraft, balance },
   openApp,
 }) => {
   const page = await openApp(instructor, `log?userId=${student.id}`);
   await expect(shown(page, 'No flights yet')).toBeVisible();
-  await button(page, 'File an unbooked flight').click();
+  await button(page, 'Log an unbooked flight').click();
   await pick(page, 'Aircraft', aircraft.registration);
   await pick(page, 'Exercise', '10a. Slow flight');
   await fillTime(page, 'Dual', 35);

@@ -89,7 +89,7 @@ for (const { version, now, phones, schoolFrom } of listReleases()) {
       await goOnline(page);
       await expect.poll(inCrm, SENT).toContain('Ben edited offline');
       await button(page, 'Complete and log').click();
-      await expect(shown(page, 'Flight logged')).toBeVisible();
+      await expect(shown(page, 'Flight completed')).toBeVisible();
       const { items } = await person.ok.get(`/log?userId=${flown.userId}`);
       expect(items[0]).toMatchObject({ dualMin: 45, remarks: 'Smooth turns' });
       expect(inCrm()).toContain('Ada from the CRM');

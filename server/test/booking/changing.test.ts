@@ -208,7 +208,7 @@ onBothEngines('completing', openSchool => {
     ]);
   });
 
-  test("a solo is filed by the student's own instructor, and a hire by its pilot", async () => {
+  test("a solo is completed by the student's own instructor, and a hire by its pilot", async () => {
     const school = await withFlyers(openSchool());
     const { student, pilot, instructor, hire, clock } = school;
     const stranger = await school.addPerson('instructor');
@@ -246,7 +246,7 @@ onBothEngines('completing', openSchool => {
     ['10:46', '11:00'],
     ['14:00', '13:00'],
   ])(
-    'filing at %s ends the booking at %s and frees the rest',
+    'completing at %s ends the booking at %s and frees the rest',
     async (filedAt, end) => {
       const { student, pilot, instructor, lesson, hire, clock, at, services } =
         await withFlyers(openSchool());

@@ -41,7 +41,7 @@ onBothEngines('the ledger', openSchool => {
     });
   });
 
-  test("a flight filed late is paid by what was valid on the flight's date", async () => {
+  test("a flight completed late is paid by what was valid on the flight's date", async () => {
     const { student, instructor, sell, lesson, clock, day } =
       await emptyWallets();
     await sell(student, 100, { expiresOn: day(1) });

@@ -28,7 +28,7 @@ async function correctEntry(
   const before = await getEntryRow(unit, actor, id);
   if (!mayCorrectEntry(actor, before, unit.now)) {
     throw forbidden(
-      'Only staff, or whoever filed the entry within 7 days, can correct it',
+      'Only staff, or whoever logged the entry within 7 days, can correct it',
       'correction_closed',
     );
   }
