@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { v4 as uuid } from 'uuid';
-import { send, type Call } from '../services/api';
-import { isRefusal, offlineError, problemOf } from '../services/ApiError';
+import type { Call } from '../services/api';
+import { isRefusal, offlineError } from '../services/ApiError';
 import { refreshReads } from '../services/queryClient';
+import { writeOnce, type Unsettled } from '../services/writeOnce';
 import { isOnline } from '../store/connection';
 import { showError } from '../utils/toast';
 
@@ -23,45 +23,18 @@ export interface Write<Input, Reply> {
   reset(): void;
 }
 
-interface Attempt {
-  request: string;
-  key: string;
-}
-
-/**
- * A POST keeps its key even when the user has changed it. If the unanswered one went
- * through, the server then refuses, where a new key would book or credit a second time.
- */
-const requestOf = ({ method, data }: Call<unknown>): string =>
-  method === 'POST' ? method : JSON.stringify([method, data]);
-
 /** A write that is blocked offline and takes effect once, however often it is retried. */
 export function useWrite<Reply, Input = void>(
   toCall: (input: Input) => Call<Reply>,
   { refreshes, onSuccess }: WriteOptions<Input, Reply> = {},
 ): Write<Input, Reply> {
-  /** By path, the last attempt that may or may not have taken effect. */
-  const unsettled = useRef(new Map<string, Attempt>());
+  const unsettled = useRef<Unsettled>(new Map());
 
   async function submit(input: Input): Promise<Reply> {
     if (!isOnline()) {
       throw offlineError();
     }
-    const call = toCall(input);
-    const request = requestOf(call);
-    const last = unsettled.current.get(call.url);
-    const key = last?.request === request ? last.key : uuid();
-    unsettled.current.set(call.url, { request, key });
-    try {
-      const reply = await send(call, { idempotencyKey: key });
-      unsettled.current.clear();
-      return reply;
-    } catch (error) {
-      if (problemOf(error)?.code === 'key_reused') {
-        unsettled.current.delete(call.url);
-      }
-      throw error;
-    }
+    return writeOnce(toCall(input), unsettled.current);
   }
 
   const mutation = useMutation({

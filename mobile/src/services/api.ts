@@ -22,6 +22,8 @@ export interface Call<Reply> {
   params?: Params;
   data?: unknown;
   timeout?: number;
+  /** Sent twice, it would make two records. */
+  adds?: boolean;
 }
 
 export const get = <Reply>(
@@ -31,7 +33,7 @@ export const get = <Reply>(
 ): Call<Reply> => ({ method: 'GET', url, schema, params });
 
 const writeWith =
-  (method: Call<unknown>['method']) =>
+  (method: Call<unknown>['method'], adds = false) =>
   <Reply>(
     url: string,
     schema: z.ZodType<Reply>,
@@ -41,9 +43,12 @@ const writeWith =
     url,
     schema,
     data,
+    adds,
   });
 
-export const post = writeWith('POST');
+export const post = writeWith('POST', true);
+/** A POST that adds nothing when it is repeated, such as a confirmation. */
+export const act = writeWith('POST');
 export const put = writeWith('PUT');
 export const patch = writeWith('PATCH');
 export const del = <Reply>(
@@ -137,12 +142,19 @@ client.interceptors.response.use(
 /** Resolves with the checked reply, or rejects with an `ApiError`. */
 export async function send<Reply>(
   { schema, ...request }: Call<Reply>,
-  options: { signal?: AbortSignal; idempotencyKey?: string } = {},
+  options: {
+    signal?: AbortSignal;
+    idempotencyKey?: string;
+    refuseReplay?: boolean;
+  } = {},
 ): Promise<Reply> {
   const { data, status } = await client.request<unknown>({
     ...request,
     signal: options.signal,
-    headers: { 'Idempotency-Key': options.idempotencyKey },
+    headers: {
+      'Idempotency-Key': options.idempotencyKey,
+      'Idempotency-Replay': options.refuseReplay ? 'refuse' : undefined,
+    },
   });
   const reply = schema.safeParse(status === 204 ? null : data);
   if (!reply.success) {

@@ -10,16 +10,16 @@ import {
   type User,
   type UserChanges,
 } from '@flight-school/domain/people';
-import { get, patch, post, type Call } from '../api';
+import { act, get, patch, type Call } from '../api';
 
 export const signIn = (body: SignIn): Call<Session> =>
-  post('/auth/sign-in', sessionSchema, body);
+  act('/auth/sign-in', sessionSchema, body);
 
 export const requestCode = (email: string): Call<unknown> =>
-  post('/auth/code', doneSchema, { email });
+  act('/auth/code', doneSchema, { email });
 
 export const changePassword = (change: PasswordChange): Call<User> =>
-  post('/auth/password', userSchema, change);
+  act('/auth/password', userSchema, change);
 
 export const readProfile = (): Call<User> => get('/me', userSchema);
 

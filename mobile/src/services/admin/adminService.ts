@@ -19,7 +19,7 @@ import {
   type SchoolSettings,
 } from '@flight-school/domain/school';
 import { z } from 'zod';
-import { get, patch, post, type Call } from '../api';
+import { act, get, patch, post, type Call } from '../api';
 
 const peopleSchema = pageOf(userSchema);
 const fleetSchema = pageOf(aircraftSchema);
@@ -41,7 +41,7 @@ export const changePerson = (id: string, changes: UserChanges): Call<User> =>
   patch(`/staff/users/${id}`, userSchema, changes);
 
 export const issueCode = (id: string): Call<IssuedCode> =>
-  post(`/staff/users/${id}/code`, issuedCodeSchema);
+  act(`/staff/users/${id}/code`, issuedCodeSchema);
 
 export const listFleet = (): Call<Page<Aircraft>> =>
   get('/staff/aircraft', fleetSchema);

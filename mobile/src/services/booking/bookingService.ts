@@ -13,7 +13,7 @@ import {
   type PlacedBooking,
 } from '@flight-school/domain/booking';
 import { pageOf, type Page } from '@flight-school/domain/fields';
-import { get, patch, post, type Call } from '../api';
+import { act, get, patch, post, type Call } from '../api';
 
 /** One more than a badge can count. */
 const PAGE_SIZE = 100;
@@ -40,9 +40,9 @@ export const moveBooking = (
 ): Call<PlacedBooking> => patch(`/bookings/${id}`, placedBookingSchema, move);
 
 export const confirmBooking = (id: string): Call<Booking> =>
-  post(`/bookings/${id}/confirm`, bookingSchema);
+  act(`/bookings/${id}/confirm`, bookingSchema);
 
 export const cancelBooking = (
   id: string,
   reason: CancelReason,
-): Call<Booking> => post(`/bookings/${id}/cancel`, bookingSchema, { reason });
+): Call<Booking> => act(`/bookings/${id}/cancel`, bookingSchema, { reason });

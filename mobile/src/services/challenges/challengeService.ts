@@ -11,7 +11,7 @@ import {
   type Ranking,
 } from '@flight-school/domain/challenges';
 import { pageOf, type Page } from '@flight-school/domain/fields';
-import { del, get, post, put, type Call } from '../api';
+import { act, del, get, post, put, type Call } from '../api';
 
 export const CHALLENGE_WRITE = { refreshes: ['/challenges'] };
 
@@ -29,7 +29,7 @@ export const readRanking = (): Call<Ranking> =>
   get('/challenges/ranking', rankingSchema);
 
 export const joinChallenge = (id: string): Call<Challenge> =>
-  post(`/challenges/${id}/join`, challengeSchema);
+  act(`/challenges/${id}/join`, challengeSchema);
 
 export const listParticipants = (id: string): Call<Page<Participant>> =>
   get(`/challenges/${id}/participants`, participantPageSchema);
@@ -38,7 +38,7 @@ export const markCompletion = (
   id: string,
   userId: string,
 ): Call<ChallengeCompletion> =>
-  post(`/challenges/${id}/completions`, challengeCompletionSchema, { userId });
+  act(`/challenges/${id}/completions`, challengeCompletionSchema, { userId });
 
 export const withdrawCompletion = (
   id: string,

@@ -7,7 +7,7 @@ import {
   type OwnDeletion,
 } from '@flight-school/domain/deletion';
 import { doneSchema, pageOf, type Page } from '@flight-school/domain/fields';
-import { del, get, post, put, type Call } from '../api';
+import { act, del, get, put, type Call } from '../api';
 
 const requestsSchema = pageOf(deletionRequestSchema);
 
@@ -24,4 +24,4 @@ export const reviewDeletion = (userId: string): Call<DeletionReview> =>
   get(`/staff/deletions/${userId}`, deletionReviewSchema);
 
 export const carryOutDeletion = (userId: string): Call<{ done: true }> =>
-  post(`/staff/deletions/${userId}/carry-out`, doneSchema);
+  act(`/staff/deletions/${userId}/carry-out`, doneSchema);

@@ -13,7 +13,7 @@ import {
   type PrivateFlight,
   type UnbookedFlight,
 } from '@flight-school/domain/flightLog';
-import { del, get, patch, post, put, type Call } from '../api';
+import { act, del, get, patch, post, put, type Call } from '../api';
 import type { PrivateFile } from '../files/privateFiles';
 
 const entryPageSchema = pageOf(logEntrySchema);
@@ -37,7 +37,7 @@ export const completeFlight = (
   bookingId: string,
   report: FlightReport,
 ): Call<Booking> =>
-  post(`/bookings/${bookingId}/complete`, bookingSchema, report);
+  act(`/bookings/${bookingId}/complete`, bookingSchema, report);
 
 export const fileUnbookedFlight = (flight: UnbookedFlight): Call<LogEntry> =>
   post('/log', logEntrySchema, flight);
@@ -46,7 +46,7 @@ export const amendEntry = (id: string, changes: Amendment): Call<LogEntry> =>
   patch(`/log/${id}`, logEntrySchema, changes);
 
 export const voidEntry = (id: string, reason: string): Call<LogEntry> =>
-  post(`/log/${id}/void`, logEntrySchema, { reason });
+  act(`/log/${id}/void`, logEntrySchema, { reason });
 
 export const assessEntry = (
   id: string,

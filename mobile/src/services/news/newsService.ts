@@ -9,7 +9,7 @@ import {
   type Post,
   type PostSummary,
 } from '@flight-school/domain/news';
-import { del, get, post, put, type Call } from '../api';
+import { act, del, get, post, put, type Call } from '../api';
 
 const postPageSchema = pageOf(postSummarySchema);
 const commentPageSchema = pageOf(commentSchema);
@@ -21,7 +21,7 @@ export const readPost = (id: string): Call<Post> =>
   get(`/posts/${id}`, postSchema);
 
 export const markPostRead = (id: string): Call<unknown> =>
-  post(`/posts/${id}/read`, doneSchema);
+  act(`/posts/${id}/read`, doneSchema);
 
 export const savePost = (input: NewPost, id?: string): Call<Post> =>
   id

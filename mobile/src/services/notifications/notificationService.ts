@@ -10,7 +10,7 @@ import {
   type Reminder,
   type Unread,
 } from '@flight-school/domain/notifications';
-import { get, patch, post, type Call } from '../api';
+import { act, get, patch, type Call } from '../api';
 
 export const NOTIFICATION_PATHS = ['/notifications'];
 
@@ -21,10 +21,10 @@ export const readUnread = (): Call<Unread> =>
   get('/notifications/unread', unreadSchema);
 
 export const markRead = (id: string): Call<Notification> =>
-  post(`/notifications/${id}/read`, notificationSchema);
+  act(`/notifications/${id}/read`, notificationSchema);
 
 export const markAllRead = (): Call<unknown> =>
-  post('/notifications/read', doneSchema);
+  act('/notifications/read', doneSchema);
 
 export const listReminders = (): Call<Page<Reminder>> =>
   get('/notifications/reminders', pageOf(reminderSchema));
