@@ -9,6 +9,7 @@ import {
   instantSchema,
   requiredText,
 } from './fields';
+import { localeSchema } from './people';
 import type { Problem } from './problem';
 import type { SchoolSettings } from './school';
 import {
@@ -45,6 +46,8 @@ const passengerSchema = z.object({
 
 export const introRequestSchema = passengerSchema.extend({
   start: instantSchema,
+  /** The language of the mail to the guest; English if left out. */
+  locale: localeSchema.optional(),
 });
 export type IntroRequest = z.infer<typeof introRequestSchema>;
 
@@ -116,8 +119,23 @@ export const staffIntroBookingSchema = introBookingSchema.extend({
   consentAt: z.string(),
   /** Confirmed, and since hit by a block or a deactivation. */
   displaced: z.boolean(),
+  /** Whether the guest is e-mailed when staff confirm, move or decline. */
+  getsMail: z.boolean(),
 });
 export type StaffIntroBooking = z.infer<typeof staffIntroBookingSchema>;
+
+/** What the instructor of a confirmed flight needs. The contact stays with staff. */
+export const assignedIntroSchema = introBookingSchema
+  .pick({
+    id: true,
+    name: true,
+    weightKg: true,
+    date: true,
+    start: true,
+    end: true,
+  })
+  .extend({ aircraftId: z.string() });
+export type AssignedIntro = z.infer<typeof assignedIntroSchema>;
 
 export const isLiveIntro = (status: IntroStatus): boolean =>
   status === 'requested' || status === 'confirmed';

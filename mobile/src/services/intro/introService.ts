@@ -1,8 +1,10 @@
-import { pageOf, type Page } from '@flight-school/domain/fields';
+import { doneSchema, pageOf, type Page } from '@flight-school/domain/fields';
 import {
+  assignedIntroSchema,
   introBookingSchema,
   introSlotsSchema,
   staffIntroBookingSchema,
+  type AssignedIntro,
   type IntroBooking,
   type IntroPlan,
   type IntroReference,
@@ -11,7 +13,7 @@ import {
   type IntroSlots,
   type StaffIntroBooking,
 } from '@flight-school/domain/intro';
-import { get, post, type Call } from '../api';
+import { act, del, get, post, type Call } from '../api';
 
 const STAFF = '/staff/intro-bookings';
 const staffPageSchema = pageOf(staffIntroBookingSchema);
@@ -23,10 +25,16 @@ export const requestIntro = (request: IntroRequest): Call<IntroBooking> =>
   post('/intro/bookings', introBookingSchema, request);
 
 export const lookUpIntro = (reference: IntroReference): Call<IntroBooking> =>
-  post('/intro/bookings/look-up', introBookingSchema, reference);
+  act('/intro/bookings/look-up', introBookingSchema, reference);
 
 export const cancelIntro = (reference: IntroReference): Call<IntroBooking> =>
-  post('/intro/bookings/cancel', introBookingSchema, reference);
+  act('/intro/bookings/cancel', introBookingSchema, reference);
+
+export const listAssignedIntros = (): Call<Page<AssignedIntro>> =>
+  get('/intro/assigned', pageOf(assignedIntroSchema));
+
+export const eraseIntro = (id: string): Call<unknown> =>
+  del(`${STAFF}/${id}`, doneSchema);
 
 export const listIntros = (): Call<Page<StaffIntroBooking>> =>
   get(STAFF, staffPageSchema);
@@ -44,4 +52,4 @@ export const decideIntro = (
   verb: 'confirm' | 'move' | 'decline' | 'flown',
   plan?: IntroPlan,
 ): Call<StaffIntroBooking> =>
-  post(`${STAFF}/${id}/${verb}`, staffIntroBookingSchema, plan);
+  act(`${STAFF}/${id}/${verb}`, staffIntroBookingSchema, plan);

@@ -13,6 +13,7 @@ import theory from './013-theory';
 import challenges from './014-challenges';
 import news from './015-news';
 import deletion from './016-deletion';
+import guestMail from './020-guest-mail';
 import type { Migration } from './migration';
 
 /** In order. A released migration never changes; add another. */
@@ -32,4 +33,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '014-challenges': challenges,
   '015-news': news,
   '016-deletion': deletion,
+  '020-guest-mail': guestMail,
 };

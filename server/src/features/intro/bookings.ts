@@ -4,10 +4,13 @@ import {
   type IntroBooking,
 } from '@flight-school/domain/intro';
 import { dateIn, toIso, toIsoSpan } from '@flight-school/domain/time';
+import { statement, type Statement } from '../../db/statement';
+import { eraseRepliesAbout } from '../../http/erase';
 import { found, wrongStatus } from '../../refusal';
 import type { Unit, View } from '../../services';
 import { releaseReservation } from '../booking/reservations';
 import type { IntroBookingRow } from './tables';
+import { tellGuest } from './tellGuest';
 import { tellInstructors } from './tellInstructors';
 
 export const isHeld = (row: IntroBookingRow, now: number): boolean =>
@@ -25,17 +28,19 @@ export function toIntroBooking(view: View, row: IntroBookingRow): IntroBooking {
   };
 }
 
-export function findIntro(
-  { db }: View,
+const selectBy = (
   key: 'id' | 'refCode',
+): Statement<{ value: string }, IntroBookingRow> =>
+  statement((db, { value }: { value: string }) =>
+    db.selectFrom('introBookings').selectAll().where(key, '=', value),
+  );
+const SELECT_BY = { id: selectBy('id'), refCode: selectBy('refCode') };
+
+export const findIntro = (
+  { db }: View,
+  key: keyof typeof SELECT_BY,
   value: string,
-): Promise<IntroBookingRow | undefined> {
-  return db
-    .selectFrom('introBookings')
-    .selectAll()
-    .where(key, '=', value)
-    .executeTakeFirst();
-}
+): Promise<IntroBookingRow | undefined> => SELECT_BY[key].first(db, { value });
 
 export const getIntro = async (
   view: View,
@@ -55,6 +60,7 @@ export async function changeIntro(
     .execute();
   const changed = { ...row, ...changes };
   await tellInstructors(unit, row, changed);
+  await tellGuest(unit, row, changed);
   return changed;
 }
 
@@ -68,4 +74,13 @@ export async function cancelIntro(
   }
   await releaseReservation(unit, row.id);
   return changeIntro(unit, row, { status: 'cancelled', cancelledBy });
+}
+
+/** The reservation of a flown flight stays, and names nobody. */
+export async function eraseIntro(unit: Unit, id: string): Promise<void> {
+  if (isLiveIntro((await getIntro(unit, id)).status)) {
+    throw wrongStatus('Only a cancelled or flown flight can be erased');
+  }
+  await unit.db.deleteFrom('introBookings').where('id', '=', id).execute();
+  await eraseRepliesAbout(unit, id, [], text => text);
 }

@@ -58,7 +58,7 @@ async function requireFewOpen(view: View, contactKey: string): Promise<void> {
 
 export async function requestIntro(
   unit: Unit,
-  { name, contact, weightKg, start }: IntroRequest,
+  { name, contact, weightKg, start, locale = 'en' }: IntroRequest,
 ): Promise<IntroBookingRow> {
   const contactKey = keyOf(unit, contact);
   const span = introSpan(Date.parse(start), unit.school.introMin);
@@ -67,7 +67,7 @@ export async function requestIntro(
 
   const hold = { id: newId(), expiresAt: unit.now + INTRO_HOLD_MS };
   const row: IntroBookingRow = {
-    ...{ id: hold.id, name, contact, contactKey, weightKg, ...span },
+    ...{ id: hold.id, name, contact, contactKey, locale, weightKg, ...span },
     aircraftId: await takeSlot(unit, hold, span, await guestNeeds(unit)),
     instructorId: null,
     refCode: await newRefCode(unit),

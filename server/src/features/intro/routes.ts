@@ -1,4 +1,6 @@
+import { pageOf, pageQuerySchema } from '@flight-school/domain/fields';
 import {
+  assignedIntroSchema,
   introBookingSchema,
   introDaySchema,
   introReferenceSchema,
@@ -8,6 +10,7 @@ import {
 import { HOUR_MS, toIsoSpan } from '@flight-school/domain/time';
 import type { Feature } from '../../http/api';
 import { repeatWhileServing } from '../../http/jobs';
+import { listAssignedIntros } from './assigned';
 import { toIntroBooking } from './bookings';
 import { cancelAsGuest, identifyGuest, requestIntro } from './guests';
 import { guestNeeds, listFreeSlots } from './slots';
@@ -87,6 +90,20 @@ export const introRoutes: Feature = (api, services) => {
         toIntroBooking(unit, await cancelAsGuest(unit, id)),
       );
     },
+  );
+
+  api.get(
+    '/intro/assigned',
+    {
+      schema: {
+        summary: "The instructor's own introductory flights ahead",
+        'x-access': ['instructor'],
+        querystring: pageQuerySchema,
+        response: { 200: pageOf(assignedIntroSchema) },
+      },
+    },
+    async ({ user, query }) =>
+      listAssignedIntros(await services.view(), user.id, query),
   );
 
   repeatWhileServing(api, HOUR_MS, () => services.write(forgetOldAttempts));

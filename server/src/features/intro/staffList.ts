@@ -9,8 +9,26 @@ import { listBlocksDuring } from '../booking/occupancy';
 import { listAircraft } from '../fleet/aircraft';
 import { isHeld, toIntroBooking } from './bookings';
 import type { IntroBookingRow } from './tables';
+import { getsMail } from './tellGuest';
 
 type Describe = (row: IntroBookingRow) => StaffIntroBooking;
+
+export const toStaffIntro = (
+  view: View,
+  row: IntroBookingRow,
+  displaced = false,
+): StaffIntroBooking => ({
+  ...toIntroBooking(view, row),
+  aircraftId:
+    row.status === 'requested' && !isHeld(row, view.now)
+      ? null
+      : row.aircraftId,
+  instructorId: row.instructorId,
+  leadId: row.leadId,
+  consentAt: toIso(row.createdAt),
+  displaced,
+  getsMail: getsMail(view, row),
+});
 
 /** Reads once what it takes to tell which flights are displaced. */
 async function describer(view: View): Promise<Describe> {
@@ -29,15 +47,12 @@ async function describer(view: View): Promise<Describe> {
     [row.aircraftId, row.instructorId].some(id => id && !inService.has(id)) ||
     blocks.some(block => blockHits(block, { ...row, userId: null }));
 
-  return row => ({
-    ...toIntroBooking(view, row),
-    aircraftId:
-      row.status === 'requested' && !isHeld(row, now) ? null : row.aircraftId,
-    instructorId: row.instructorId,
-    leadId: row.leadId,
-    consentAt: toIso(row.createdAt),
-    displaced: row.status === 'confirmed' && row.end > now && isHit(row),
-  });
+  return row =>
+    toStaffIntro(
+      view,
+      row,
+      row.status === 'confirmed' && row.end > now && isHit(row),
+    );
 }
 
 export const describeForStaff = async (

@@ -1,4 +1,5 @@
 import {
+  doneSchema,
   idParamsSchema,
   pageOf,
   pageQuerySchema,
@@ -11,7 +12,7 @@ import {
 } from '@flight-school/domain/intro';
 import { toIsoSpan } from '@flight-school/domain/time';
 import type { Feature } from '../../http/api';
-import { getIntro } from './bookings';
+import { eraseIntro, getIntro } from './bookings';
 import {
   confirmIntro,
   declineIntro,
@@ -19,7 +20,7 @@ import {
   markFlown,
   moveIntro,
 } from './planning';
-import { describeForStaff, listIntros } from './staffList';
+import { describeForStaff, listIntros, toStaffIntro } from './staffList';
 
 const ONE = '/staff/intro-bookings/:id';
 const ofOne = {
@@ -74,6 +75,23 @@ export const staffIntroRoutes: Feature = (api, services) => {
     },
   );
 
+  api.delete(
+    ONE,
+    {
+      schema: {
+        summary: "Erase a cancelled or flown flight, with the guest's details",
+        params: idParamsSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    request =>
+      request.write(async unit => {
+        await eraseIntro(unit, request.params.id);
+        return { done: true as const };
+      }),
+  );
+
+  // A flight that has just been placed or ended cannot be displaced.
   for (const [verb, summary, plan] of PLANS) {
     api.post(
       `${ONE}/${verb}`,
@@ -81,7 +99,7 @@ export const staffIntroRoutes: Feature = (api, services) => {
       request =>
         request.write(async unit => {
           const row = await plan(unit, request.params.id, request.body);
-          return describeForStaff(unit, row);
+          return toStaffIntro(unit, row);
         }),
     );
   }
@@ -89,7 +107,7 @@ export const staffIntroRoutes: Feature = (api, services) => {
   for (const [verb, summary, end] of ENDINGS) {
     api.post(`${ONE}/${verb}`, { schema: { summary, ...ofOne } }, request =>
       request.write(async unit =>
-        describeForStaff(unit, await end(unit, request.params.id)),
+        toStaffIntro(unit, await end(unit, request.params.id)),
       ),
     );
   }

@@ -1,4 +1,5 @@
 import type { IntroBooking } from '@flight-school/domain/intro';
+import type { Locale } from '@flight-school/domain/people';
 import type { Span } from '@flight-school/domain/time';
 
 /** Its reservation, while it has one, has the same id. */
@@ -16,6 +17,7 @@ export interface IntroBookingRow
       | 'cancelledBy'
     > {
   contactKey: string;
+  locale: Locale;
   aircraftId: string;
   instructorId: string | null;
   leadId: string;

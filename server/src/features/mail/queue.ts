@@ -2,7 +2,8 @@ import { newId } from '../../db/ids';
 import type { Unit } from '../../services';
 import type { MailRow } from './tables';
 
-export type Letter = Pick<MailRow, 'userId' | 'subject' | 'text' | 'expiresAt'>;
+export type Letter = Pick<MailRow, 'subject' | 'text' | 'expiresAt'> &
+  ({ userId: string } | { introId: string });
 
 /** Sent once the write commits. Gives its id, or null where the school has no mail server. */
 export async function queueMail(

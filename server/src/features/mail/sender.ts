@@ -13,9 +13,15 @@ type DueMail = MailRow & { email: string };
 function findDueMail({ db, now }: View): Promise<DueMail | undefined> {
   return db
     .selectFrom('mail')
-    .innerJoin('users', 'users.id', 'mail.userId')
+    .leftJoin('users', 'users.id', 'mail.userId')
+    .leftJoin('introBookings', 'introBookings.id', 'mail.introId')
     .selectAll('mail')
-    .select('users.email')
+    .select(({ fn }) =>
+      fn
+        .coalesce('users.email', 'introBookings.contact')
+        .$notNull()
+        .as('email'),
+    )
     .where('dueAt', '<=', now)
     .orderBy('dueAt')
     .limit(1)

@@ -1,6 +1,8 @@
 export interface MailRow {
   id: string;
-  userId: string;
+  /** The recipient: a member, or the guest of an introductory flight. */
+  userId: string | null;
+  introId: string | null;
   subject: string;
   text: string;
   attempts: number;

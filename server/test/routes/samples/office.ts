@@ -58,6 +58,14 @@ export const officeSamples = {
   },
   'POST /intro/bookings/look-up': { who: ANYONE, make: byReference },
   'POST /intro/bookings/cancel': { who: ANYONE, make: byReference },
+  'GET /intro/assigned': { who: ['instructor'] },
+  'DELETE /staff/intro-bookings/{id}': {
+    who: STAFF,
+    make: onRecord(async stage => {
+      const { id } = await aRequest(stage);
+      return stage.staff.ok.post(`/staff/intro-bookings/${id}/decline`);
+    }),
+  },
   'GET /staff/intro-bookings': { who: STAFF },
   'GET /staff/intro-bookings/{id}': { who: STAFF, make: onRecord(aRequest) },
   'GET /staff/intro-bookings/{id}/slots': {

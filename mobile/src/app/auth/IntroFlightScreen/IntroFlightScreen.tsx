@@ -4,6 +4,7 @@ import {
   type IntroBooking,
 } from '@flight-school/domain/intro';
 import { shiftDate } from '@flight-school/domain/time';
+import i18n from 'i18next';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -49,7 +50,7 @@ export function IntroFlightScreen({
       consent: false,
     },
     schema: introRequestSchema,
-    toInput: passenger => ({ ...passenger, start }),
+    toInput: passenger => ({ ...passenger, start, locale: i18n.language }),
     onSubmit: request.run,
   });
   const lostTime = OF_THE_TIME.includes(problemOf(form.error)?.code ?? '');

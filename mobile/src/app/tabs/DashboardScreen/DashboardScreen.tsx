@@ -17,6 +17,7 @@ import { WeatherCard } from './components/WeatherCard';
 
 const SHOWN_PATHS = [
   '/bookings',
+  '/intro/assigned',
   '/staff/intro-bookings',
   '/staff/deletions',
   '/wallet',

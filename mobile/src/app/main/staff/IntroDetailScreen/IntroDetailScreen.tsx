@@ -7,6 +7,7 @@ import {
   Banner,
   Button,
   Card,
+  DeleteAction,
   Fact,
   Row,
   Screen,
@@ -20,6 +21,7 @@ import { useRead } from '../../../../hooks/useRead';
 import { useWrite } from '../../../../hooks/useWrite';
 import {
   decideIntro,
+  eraseIntro,
   readIntro,
 } from '../../../../services/intro/introService';
 import { cacheReply } from '../../../../services/queryClient';
@@ -39,6 +41,7 @@ function Decisions({ intro }: IntroProps): ReactElement {
   const navigation = useAppNavigation();
   const { id, status } = intro;
   const hasStarted = Date.parse(intro.start) <= useNow();
+  const isMailed = intro.getsMail && !hasStarted;
   const isRequest = status === 'requested';
   const end = useWrite((verb: 'decline' | 'flown') => decideIntro(id, verb), {
     onSuccess(ended) {
@@ -51,7 +54,7 @@ function Decisions({ intro }: IntroProps): ReactElement {
   async function decline(): Promise<void> {
     const agreed = await askToConfirm({
       title: t('intro.cancelQuestion'),
-      message: t('intro.staff.tellGuest'),
+      message: t(`intro.staff.${isMailed ? 'guestMailed' : 'tellGuest'}`),
       confirmLabel: declineLabel,
       cancelLabel: t('intro.keep'),
       destructive: true,
@@ -147,11 +150,27 @@ function Details({ intro }: IntroProps): ReactElement {
 }
 
 export function IntroDetailScreen({
+  navigation,
   route,
 }: ScreenProps<'IntroDetail'>): ReactElement {
+  const t = useT();
+  const { id } = route.params;
+  const query = useRead(readIntro(id));
   return (
     <Screen
-      query={useRead(readIntro(route.params.id))}
+      query={query}
+      action={
+        query.data &&
+        !isLiveIntro(query.data.status) && (
+          <DeleteAction
+            label={t('intro.staff.erase')}
+            question={t('intro.staff.eraseQuestion')}
+            message={t('intro.staff.eraseMessage')}
+            call={eraseIntro(id)}
+            onDeleted={navigation.goBack}
+          />
+        )
+      }
       footer={intro => isLiveIntro(intro.status) && <Decisions intro={intro} />}
     >
       {intro => <Details intro={intro} />}

@@ -56,7 +56,13 @@ function PlanForm({ intro }: { intro: StaffIntroBooking }): ReactElement {
     async onSubmit(plan) {
       const planned = await save.run(plan);
       cacheReply(readIntro(intro.id), planned);
-      showToast(format.span(planned), t('intro.staff.tellGuest'));
+      const isNews = verb === 'confirm' || planned.start !== intro.start;
+      showToast(
+        format.span(planned),
+        isNews
+          ? t(`intro.staff.${planned.getsMail ? 'guestMailed' : 'tellGuest'}`)
+          : undefined,
+      );
       navigation.goBack();
     },
   });

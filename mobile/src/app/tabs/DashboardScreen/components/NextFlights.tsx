@@ -4,9 +4,12 @@ import type { ReactElement } from 'react';
 import { Box, Button, Card, Row, Section } from '../../../../components';
 import { BookingRow } from '../../../../components/booking/BookingRow';
 import { useNow } from '../../../../hooks/useNow';
+import { usePagedRead } from '../../../../hooks/useRead';
 import { useUser } from '../../../../hooks/useUser';
+import { listAssignedIntros } from '../../../../services/intro/introService';
 import { useT } from '../../../../translation/useT';
 import { openTab, useAppNavigation } from '../../../navigation/params';
+import { IntroRow } from './IntroRow';
 
 export function NextFlights({
   bookings,
@@ -16,9 +19,15 @@ export function NextFlights({
   const t = useT();
   const navigation = useAppNavigation();
   const now = useNow();
-  const shownCount = seesEveryBooking(useUser()) ? 3 : 1;
+  const me = useUser();
+  const shownCount = seesEveryBooking(me) ? 3 : 1;
+  const { data: intros = [] } = usePagedRead(listAssignedIntros(), {
+    enabled: me.role === 'instructor',
+  });
   // A stored list can be days old.
-  const ahead = bookings.filter(({ end }) => Date.parse(end) > now);
+  const ahead = [...bookings, ...intros]
+    .filter(({ end }) => Date.parse(end) > now)
+    .sort((a, b) => a.start.localeCompare(b.start));
 
   return (
     <Section title={t(`dashboard.next.${shownCount > 1 ? 'several' : 'one'}`)}>
@@ -31,16 +40,22 @@ export function NextFlights({
         />
       )}
       <Box>
-        {ahead.slice(0, shownCount).map((booking, index) => (
-          <BookingRow
-            key={booking.id}
-            booking={booking}
-            lit={index === 0}
-            onPress={() =>
-              navigation.navigate('BookingDetail', { id: booking.id })
-            }
-          />
-        ))}
+        {ahead
+          .slice(0, shownCount)
+          .map((flight, index) =>
+            'weightKg' in flight ? (
+              <IntroRow key={flight.id} intro={flight} lit={index === 0} />
+            ) : (
+              <BookingRow
+                key={flight.id}
+                booking={flight}
+                lit={index === 0}
+                onPress={() =>
+                  navigation.navigate('BookingDetail', { id: flight.id })
+                }
+              />
+            ),
+          )}
       </Box>
       <Row gap="s">
         <Button
