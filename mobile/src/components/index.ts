@@ -15,7 +15,7 @@ export { ListScreen } from './frames/ListScreen';
 export { Loaded, type Read } from './frames/Loaded';
 export { Screen } from './frames/Screen';
 export { Dialog } from './modals/Dialog';
-export { OptionsDialog, type Option } from './modals/OptionsDialog';
+export type { Option } from './modals/OptionsDialog';
 export { Badge, CountBadge } from './ui/Badge';
 export { Banner } from './ui/Banner';
 export { Box, outlined, Row } from './ui/Box';

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useFormik, type FormikErrors } from 'formik';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
+import { useSession } from '../store/session';
 import { errorText, issueText } from '../translation/messages';
+import { showError } from '../utils/toast';
 import { useDraft } from './useDraft';
 import { useInterruptedForm } from './useInterruptedForm';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -19,8 +22,6 @@ interface FormOptions<Values, Input> {
   draft?: string;
   /** False lets the user leave unsaved values without a question. */
   guard?: boolean;
-  /** Returns to `initial` after a save, for a form that stays open. */
-  clearOnSave?: boolean;
 }
 
 /** The props that tie any field to a form. */
@@ -53,8 +54,8 @@ export function useForm<Values extends object, Input>({
   onSubmit,
   draft,
   guard = !draft,
-  clearOnSave = false,
 }: FormOptions<Values, Input>): Form<Values> {
+  const navigation = useNavigation();
   const [error, setError] = useState<unknown>(null);
   const saving = useRef(false);
 
@@ -78,9 +79,13 @@ export function useForm<Values extends object, Input>({
       try {
         await onSubmit(schema.parse(toInput(values)), values);
         await dropDraft();
-        resetForm({ values: clearOnSave ? initial : values });
+        resetForm({ values });
       } catch (thrown) {
         setError(thrown);
+        // The user may have left meanwhile. An ended session has its own notice.
+        if (!navigation.isFocused() && !useSession.getState().expired) {
+          showError(thrown);
+        }
       } finally {
         saving.current = false;
       }

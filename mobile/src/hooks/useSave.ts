@@ -1,22 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Call } from '../services/api';
 import { useT } from '../translation/useT';
 import { showToast } from '../utils/toast';
-import { useWrite } from './useWrite';
+import { useClose } from './useClose';
+import { useWrite, type WriteOptions } from './useWrite';
+
+interface SaveOptions<Input, Reply> extends WriteOptions<Input, Reply> {
+  /** What to say in place of "Saved". */
+  toast?(reply: Reply, input: Input): Parameters<typeof showToast>;
+}
 
 /** The usual `onSubmit` of a form: write, say so and go back. */
 export function useSave<Reply, Input>(
   toCall: (input: Input) => Call<Reply>,
+  { toast, ...options }: SaveOptions<Input, Reply> = {},
 ): (input: Input) => Promise<void> {
   const t = useT();
-  const navigation = useNavigation();
-  const write = useWrite(toCall);
+  const close = useClose();
+  const write = useWrite(toCall, options);
   return async input => {
-    await write.run(input);
-    showToast(t('common.saved'));
-    // The user may have left while the request was under way.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    const reply = await write.run(input);
+    showToast(...(toast?.(reply, input) ?? [t('common.saved')]));
+    close();
   };
 }

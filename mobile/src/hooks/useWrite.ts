@@ -7,7 +7,7 @@ import { writeOnce, type Unsettled } from '../services/writeOnce';
 import { isOnline } from '../store/connection';
 import { showError } from '../utils/toast';
 
-interface WriteOptions<Input, Reply> {
+export interface WriteOptions<Input, Reply> {
   /** The paths to read again afterwards; by default, all that are on screen. */
   refreshes?: readonly string[];
   onSuccess?(reply: Reply, input: Input): unknown;

@@ -11,6 +11,7 @@ import {
   Loaded,
   Select,
 } from '../../../components';
+import { useClose } from '../../../hooks/useClose';
 import {
   useDocumentForm,
   useOwnDocument,
@@ -18,7 +19,7 @@ import {
 import { askToConfirm } from '../../../store/confirmation';
 import { useT } from '../../../translation/useT';
 import { showToast } from '../../../utils/toast';
-import { useAppNavigation, type ScreenProps } from '../../navigation/params';
+import type { ScreenProps } from '../../navigation/params';
 import { FileField } from './components/FileField';
 
 function DocumentForm({
@@ -27,10 +28,10 @@ function DocumentForm({
   document?: MemberDocument;
 }): ReactElement {
   const t = useT();
-  const navigation = useAppNavigation();
+  const close = useClose();
   const form = useDocumentForm(document, outcome => {
     showToast(t(`documents.${outcome}`));
-    navigation.goBack();
+    close();
   });
 
   async function confirmDelete(): Promise<void> {

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { useClose } from '../../../hooks/useClose';
 import { useT } from '../../../translation/useT';
 import { showToast } from '../../../utils/toast';
-import type { ScreenProps } from '../../navigation/params';
 import { BlockForm } from './components/BlockForm';
 import { DisplacedList } from './components/DisplacedList';
 
-export function NewBlockScreen({
-  navigation,
-}: ScreenProps<'NewBlock'>): ReactElement {
+export function NewBlockScreen(): ReactElement {
   const t = useT();
+  const close = useClose();
   const [displacedIds, setDisplacedIds] = useState<string[]>([]);
   return displacedIds.length > 0 ? (
     <DisplacedList ids={displacedIds} />
@@ -21,7 +20,7 @@ export function NewBlockScreen({
             t('booking.blocks.saved'),
             t('booking.blocks.noneDisplaced'),
           );
-          navigation.goBack();
+          close();
         }
       }}
     />

@@ -2,42 +2,38 @@ import { passwordChangeSchema } from '@flight-school/domain/auth';
 import type { ReactElement } from 'react';
 import { Field, FormScreen, Text } from '../../../components';
 import { useForm } from '../../../hooks/useForm';
+import { useSave } from '../../../hooks/useSave';
 import { useUser } from '../../../hooks/useUser';
-import { useWrite } from '../../../hooks/useWrite';
 import { changePassword } from '../../../services/account/accountService';
 import { problemOf } from '../../../services/ApiError';
 import { useSession } from '../../../store/session';
 import { useT } from '../../../translation/useT';
-import { showToast } from '../../../utils/toast';
-import type { ScreenProps } from '../../navigation/params';
 
-export function PasswordScreen({
-  navigation,
-}: ScreenProps<'Password'>): ReactElement {
+export function PasswordScreen(): ReactElement {
   const t = useT();
   const { hasPassword } = useUser();
   const byCode = useSession(state => state.signedInWith === 'code');
   const needsCurrent = hasPassword && !byCode;
-  const change = useWrite(changePassword, { refreshes: ['/me'] });
+  const save = useSave(changePassword, {
+    refreshes: ['/me'],
+    toast: () => [
+      t('account.password.saved'),
+      hasPassword ? t('account.password.othersEnded') : undefined,
+    ],
+  });
 
   const form = useForm({
     initial: { currentPassword: '', password: '' },
     schema: passwordChangeSchema,
     toInput: values => (needsCurrent ? values : { password: values.password }),
-    async onSubmit(input) {
-      await change.run(input).catch(error => {
+    onSubmit: input =>
+      save(input).catch(error => {
         // The time in which a code stands in for the old password has run out.
         if (problemOf(error)?.code === 'password_needed') {
           useSession.setState({ signedInWith: null });
         }
         throw error;
-      });
-      showToast(
-        t('account.password.saved'),
-        hasPassword ? t('account.password.othersEnded') : undefined,
-      );
-      navigation.goBack();
-    },
+      }),
   });
 
   return (

@@ -15,20 +15,15 @@ import {
 } from '../../../../components';
 import { useForm } from '../../../../hooks/useForm';
 import { useToday } from '../../../../hooks/useNow';
+import { useSave } from '../../../../hooks/useSave';
 import { useSchool } from '../../../../hooks/useSchool';
-import { useWrite } from '../../../../hooks/useWrite';
 import { addRange } from '../../../../services/availability/availabilityService';
 import { useT } from '../../../../translation/useT';
-import { showToast } from '../../../../utils/toast';
-import type { ScreenProps } from '../../../navigation/params';
 
-export function NewAvailabilityScreen({
-  navigation,
-}: ScreenProps<'NewAvailability'>): ReactElement {
+export function NewAvailabilityScreen(): ReactElement {
   const t = useT();
   const today = useToday();
   const { opensAt, closesAt, timeZone } = useSchool();
-  const add = useWrite(addRange, { refreshes: ['/availability'] });
   const instant = (date: string, clock: string): string =>
     toIso(instantAt(date, clockToMinute(clock), timeZone));
   const form = useForm({
@@ -44,11 +39,10 @@ export function NewAvailabilityScreen({
       end: instant(date, end),
       note,
     }),
-    async onSubmit(range) {
-      await add.run(range);
-      showToast(t('common.saved'), t('availability.added'));
-      navigation.goBack();
-    },
+    onSubmit: useSave(addRange, {
+      refreshes: ['/availability'],
+      toast: () => [t('common.saved'), t('availability.added')],
+    }),
   });
   const hours = { grow: true, min: opensAt, max: closesAt };
   return (

@@ -10,14 +10,13 @@ import { useState, type ReactElement } from 'react';
 import { Banner, Field, FormScreen, Loaded } from '../../../../components';
 import { useForm } from '../../../../hooks/useForm';
 import { useRead } from '../../../../hooks/useRead';
+import { useSave } from '../../../../hooks/useSave';
 import { useUser } from '../../../../hooks/useUser';
-import { useWrite } from '../../../../hooks/useWrite';
 import { readBooking } from '../../../../services/booking/bookingService';
 import { amendEntry, readEntry } from '../../../../services/log/logService';
 import { useT } from '../../../../translation/useT';
 import { changedFields } from '../../../../utils/changedFields';
-import { showToast } from '../../../../utils/toast';
-import { useAppNavigation, type ScreenProps } from '../../../navigation/params';
+import type { ScreenProps } from '../../../navigation/params';
 import { EntryHeading } from '../components/EntryHeading';
 import {
   LessonFields,
@@ -37,11 +36,9 @@ const schema = withTimeRule(flightReportSchema.extend(voidingSchema.shape));
 function AmendmentForm({ entry }: { entry: LogEntryDetail }): ReactElement {
   const t = useT();
   const user = useUser();
-  const navigation = useAppNavigation();
   const { data: booking } = useRead(readBooking(entry.bookingId ?? ''), {
     enabled: entry.bookingId !== null,
   });
-  const amend = useWrite((changes: Amendment) => amendEntry(entry.id, changes));
   const [initial] = useState<LessonValues & { reason: string }>({
     ...BLANK_LESSON,
     ...entry,
@@ -51,14 +48,14 @@ function AmendmentForm({ entry }: { entry: LogEntryDetail }): ReactElement {
   const form = useForm({
     initial,
     schema,
-    async onSubmit(input) {
-      await amend.run({
-        ...changedFields(initial, input),
-        reason: input.reason,
-      });
-      showToast(t('log.amend.done'));
-      navigation.goBack();
-    },
+    onSubmit: useSave(
+      (input: Amendment) =>
+        amendEntry(entry.id, {
+          ...changedFields(initial, input),
+          reason: input.reason,
+        }),
+      { toast: () => [t('log.amend.done')] },
+    ),
   });
   const chargeMin = flownMinutes(form.values) - flownMinutes(entry);
   const barred = chargeMin < 0 && !mayLowerDebit(user, entry.userId);

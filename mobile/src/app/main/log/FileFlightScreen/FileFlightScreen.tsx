@@ -14,11 +14,10 @@ import { useDirectory } from '../../../../hooks/useDirectory';
 import { useForm } from '../../../../hooks/useForm';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { useToday } from '../../../../hooks/useNow';
-import { useWrite } from '../../../../hooks/useWrite';
+import { useSave } from '../../../../hooks/useSave';
 import { fileUnbookedFlight } from '../../../../services/log/logService';
 import { useT } from '../../../../translation/useT';
 import { aircraftName } from '../../../../utils/calendar/names';
-import { showToast } from '../../../../utils/toast';
 import type { ScreenProps } from '../../../navigation/params';
 import {
   LessonFields,
@@ -31,14 +30,12 @@ import { BLANK_LESSON, withTimeRule } from '../components/flightForm';
 const schema = withTimeRule(unbookedFlightSchema);
 
 export function FileFlightScreen({
-  navigation,
   route,
 }: ScreenProps<'FileFlight'>): ReactElement {
   const t = useT();
   const today = useToday();
   const { aircraft } = useDirectory();
   const name = useMemberName(route.params?.userId);
-  const file = useWrite(fileUnbookedFlight);
   const form = useForm({
     initial: {
       ...BLANK_LESSON,
@@ -47,14 +44,12 @@ export function FileFlightScreen({
       date: today,
     },
     schema,
-    async onSubmit(flight) {
-      await file.run(flight);
-      showToast(
+    onSubmit: useSave(fileUnbookedFlight, {
+      toast: entry => [
         t('log.unbooked.done'),
-        t('log.debited', { minutes: flownMinutes(flight) }),
-      );
-      navigation.goBack();
-    },
+        t('log.debited', { minutes: flownMinutes(entry) }),
+      ],
+    }),
   });
   return (
     <FormScreen

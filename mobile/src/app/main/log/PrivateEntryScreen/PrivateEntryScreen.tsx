@@ -15,14 +15,13 @@ import {
 import { useForm } from '../../../../hooks/useForm';
 import { useToday } from '../../../../hooks/useNow';
 import { useRead } from '../../../../hooks/useRead';
-import { useWrite } from '../../../../hooks/useWrite';
+import { useSave } from '../../../../hooks/useSave';
 import {
   readEntry,
   savePrivateEntry,
 } from '../../../../services/log/logService';
 import { useT } from '../../../../translation/useT';
-import { showToast } from '../../../../utils/toast';
-import { useAppNavigation, type ScreenProps } from '../../../navigation/params';
+import type { ScreenProps } from '../../../navigation/params';
 import { RemarksField, TimeFields } from '../components/FlightFields';
 import { BLANK_FLIGHT, withTimeRule } from '../components/flightForm';
 
@@ -31,10 +30,6 @@ const schema = withTimeRule(privateFlightSchema, findPrivateTimeProblem);
 function PrivateEntryForm({ entry }: { entry?: LogEntry }): ReactElement {
   const t = useT();
   const today = useToday();
-  const navigation = useAppNavigation();
-  const save = useWrite((flight: PrivateFlight) =>
-    savePrivateEntry(entry?.id, flight),
-  );
   const form = useForm({
     initial: {
       ...BLANK_FLIGHT,
@@ -45,11 +40,9 @@ function PrivateEntryForm({ entry }: { entry?: LogEntry }): ReactElement {
       remarks: entry?.remarks ?? '',
     },
     schema,
-    async onSubmit(flight) {
-      await save.run(flight);
-      showToast(t('common.saved'));
-      navigation.goBack();
-    },
+    onSubmit: useSave((flight: PrivateFlight) =>
+      savePrivateEntry(entry?.id, flight),
+    ),
   });
   return (
     <FormScreen form={form}>

@@ -3,28 +3,24 @@ import type { ReactElement } from 'react';
 import { Banner, Field, FormScreen, Loaded } from '../../../../components';
 import { useForm } from '../../../../hooks/useForm';
 import { useRead } from '../../../../hooks/useRead';
-import { useWrite } from '../../../../hooks/useWrite';
+import { useSave } from '../../../../hooks/useSave';
 import { readEntry, voidEntry } from '../../../../services/log/logService';
 import { useT } from '../../../../translation/useT';
-import { showToast } from '../../../../utils/toast';
 import type { ScreenProps } from '../../../navigation/params';
 import { EntryHeading } from '../components/EntryHeading';
 
 export function VoidEntryScreen({
-  navigation,
   route,
 }: ScreenProps<'VoidEntry'>): ReactElement {
   const t = useT();
   const { id } = route.params;
-  const strike = useWrite((reason: string) => voidEntry(id, reason));
   const form = useForm({
     initial: { reason: '' },
     schema: voidingSchema,
-    async onSubmit({ reason }) {
-      await strike.run(reason);
-      showToast(t('log.void.done'));
-      navigation.goBack();
-    },
+    onSubmit: useSave(
+      ({ reason }: { reason: string }) => voidEntry(id, reason),
+      { toast: () => [t('log.void.done')] },
+    ),
   });
   return (
     <Loaded query={useRead(readEntry(id))}>

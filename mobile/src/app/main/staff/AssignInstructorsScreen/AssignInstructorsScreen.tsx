@@ -14,33 +14,28 @@ import {
 import { useDirectory } from '../../../../hooks/useDirectory';
 import { useForm } from '../../../../hooks/useForm';
 import { useRead } from '../../../../hooks/useRead';
-import { useWrite } from '../../../../hooks/useWrite';
+import { useSave } from '../../../../hooks/useSave';
 import {
   assignInstructors,
   readTraining,
 } from '../../../../services/training/trainingService';
 import { useT } from '../../../../translation/useT';
-import { showToast } from '../../../../utils/toast';
-import { useAppNavigation, type ScreenProps } from '../../../navigation/params';
+import type { ScreenProps } from '../../../navigation/params';
 
 function AssignmentForm({
   member,
   instructors,
 }: Pick<Training, 'member' | 'instructors'>): ReactElement {
   const t = useT();
-  const navigation = useAppNavigation();
   const candidates = useDirectory().instructors.filter(
     ({ id, active }) => active && id !== member.id,
   );
-  const assign = useWrite((ids: string[]) => assignInstructors(member.id, ids));
   const form = useForm({
     initial: { instructorIds: instructors.map(({ id }) => id) },
     schema: assignmentSchema,
-    async onSubmit({ instructorIds }) {
-      await assign.run(instructorIds);
-      showToast(t('common.saved'));
-      navigation.goBack();
-    },
+    onSubmit: useSave(({ instructorIds }: { instructorIds: string[] }) =>
+      assignInstructors(member.id, instructorIds),
+    ),
   });
   const { value: chosen, onChange } = form.field('instructorIds');
   return (

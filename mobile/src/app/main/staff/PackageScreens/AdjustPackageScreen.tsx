@@ -11,17 +11,14 @@ import {
   Segmented,
 } from '../../../../components';
 import { useForm } from '../../../../hooks/useForm';
-import { useWrite } from '../../../../hooks/useWrite';
+import { useSave } from '../../../../hooks/useSave';
 import { adjustPackage } from '../../../../services/wallet/walletService';
 import { useT } from '../../../../translation/useT';
-import { showToast } from '../../../../utils/toast';
-import { useAppNavigation, type ScreenProps } from '../../../navigation/params';
+import type { ScreenProps } from '../../../navigation/params';
 import { PackageHeading, WithPackage } from './components/WithPackage';
 
 function AdjustmentForm({ item }: { item: HourPackage }): ReactElement {
   const t = useT();
-  const navigation = useAppNavigation();
-  const adjust = useWrite((input: Adjustment) => adjustPackage(item.id, input));
   const form = useForm({
     initial: { sign: 1, deltaMin: 0, reason: '' },
     schema: adjustmentSchema,
@@ -29,13 +26,12 @@ function AdjustmentForm({ item }: { item: HourPackage }): ReactElement {
       deltaMin: sign * deltaMin,
       reason,
     }),
-    async onSubmit(input) {
-      showToast(
+    onSubmit: useSave((input: Adjustment) => adjustPackage(item.id, input), {
+      toast: adjusted => [
         t('wallet.adjust.done'),
-        t('wallet.packages.summary', await adjust.run(input)),
-      );
-      navigation.goBack();
-    },
+        t('wallet.packages.summary', adjusted),
+      ],
+    }),
   });
   return (
     <FormScreen form={form}>

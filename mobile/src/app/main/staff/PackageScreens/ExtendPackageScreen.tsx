@@ -5,27 +5,22 @@ import {
 import type { ReactElement } from 'react';
 import { DateField, FormScreen } from '../../../../components';
 import { useForm } from '../../../../hooks/useForm';
-import { useWrite } from '../../../../hooks/useWrite';
+import { useSave } from '../../../../hooks/useSave';
 import { extendPackage } from '../../../../services/wallet/walletService';
 import { useT } from '../../../../translation/useT';
-import { showToast } from '../../../../utils/toast';
-import { useAppNavigation, type ScreenProps } from '../../../navigation/params';
+import type { ScreenProps } from '../../../navigation/params';
 import { PackageHeading, WithPackage } from './components/WithPackage';
 
 function ExtensionForm({ item }: { item: HourPackage }): ReactElement {
   const t = useT();
-  const navigation = useAppNavigation();
-  const extend = useWrite((date: string | null) =>
-    extendPackage(item.id, date),
-  );
   const form = useForm({
     initial: { expiresOn: item.expiresOn },
     schema: packageExtensionSchema,
-    async onSubmit({ expiresOn }) {
-      await extend.run(expiresOn);
-      showToast(t('wallet.extend.done'));
-      navigation.goBack();
-    },
+    onSubmit: useSave(
+      ({ expiresOn }: Pick<HourPackage, 'expiresOn'>) =>
+        extendPackage(item.id, expiresOn),
+      { toast: () => [t('wallet.extend.done')] },
+    ),
   });
   return (
     <FormScreen form={form} submit={{ disabled: !form.dirty }}>

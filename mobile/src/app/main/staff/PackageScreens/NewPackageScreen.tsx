@@ -10,15 +10,13 @@ import {
 import { useForm } from '../../../../hooks/useForm';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { useToday } from '../../../../hooks/useNow';
+import { useSave } from '../../../../hooks/useSave';
 import { useWallet } from '../../../../hooks/useWallet';
-import { useWrite } from '../../../../hooks/useWrite';
 import { addPackage } from '../../../../services/wallet/walletService';
 import { useT } from '../../../../translation/useT';
-import { showToast } from '../../../../utils/toast';
 import type { ScreenProps } from '../../../navigation/params';
 
 export function NewPackageScreen({
-  navigation,
   route,
 }: ScreenProps<'NewPackage'>): ReactElement {
   const t = useT();
@@ -26,7 +24,6 @@ export function NewPackageScreen({
   const { userId } = route.params;
   const name = useMemberName(userId);
   const debtMin = useWallet(userId).data?.debtMin ?? 0;
-  const add = useWrite(addPackage);
   const form = useForm({
     initial: {
       userId,
@@ -35,13 +32,9 @@ export function NewPackageScreen({
       expiresOn: null as string | null,
     },
     schema: newPackageSchema,
-    async onSubmit(input) {
-      showToast(
-        t('wallet.add.done'),
-        t('wallet.packages.name', await add.run(input)),
-      );
-      navigation.goBack();
-    },
+    onSubmit: useSave(addPackage, {
+      toast: added => [t('wallet.add.done'), t('wallet.packages.name', added)],
+    }),
   });
   return (
     <FormScreen form={form}>

@@ -102,7 +102,9 @@ export function NewPersonScreen({
       onSubmit={async person => {
         const { id } = await add.run(person);
         showToast(t('common.saved'));
-        navigation.replace('Person', { id });
+        if (navigation.isFocused()) {
+          navigation.replace('Person', { id });
+        }
       }}
     />
   );

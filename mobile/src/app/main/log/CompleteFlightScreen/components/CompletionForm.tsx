@@ -12,12 +12,10 @@ import { useDirectory } from '../../../../../hooks/useDirectory';
 import { useForm } from '../../../../../hooks/useForm';
 import { useFormat } from '../../../../../hooks/useFormat';
 import { useNow } from '../../../../../hooks/useNow';
-import { useWrite } from '../../../../../hooks/useWrite';
+import { useSave } from '../../../../../hooks/useSave';
 import { completeFlight } from '../../../../../services/log/logService';
 import { useOnline } from '../../../../../store/connection';
 import { useT } from '../../../../../translation/useT';
-import { showToast } from '../../../../../utils/toast';
-import { useAppNavigation } from '../../../../navigation/params';
 import {
   LessonFields,
   RemarksField,
@@ -51,25 +49,22 @@ export function CompletionForm({
 }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const navigation = useAppNavigation();
   const online = useOnline();
   const started = useNow() >= Date.parse(booking.start);
   const aircraft = useDirectory().findAircraft(booking.aircraftId);
-  const complete = useWrite((report: FlightReport) =>
-    completeFlight(booking.id, report),
-  );
   const form = useForm({
     initial: asBooked(booking),
     schema,
     draft: `flight/${booking.id}`,
-    async onSubmit(report) {
-      await complete.run(report);
-      showToast(
-        t('log.complete.done'),
-        t('log.debited', { minutes: flownMinutes(report) }),
-      );
-      navigation.goBack();
-    },
+    onSubmit: useSave(
+      (report: FlightReport) => completeFlight(booking.id, report),
+      {
+        toast: (_, report) => [
+          t('log.complete.done'),
+          t('log.debited', { minutes: flownMinutes(report) }),
+        ],
+      },
+    ),
   });
   const obstacle =
     (!started && t('booking.errors.not_started')) ||

@@ -5,6 +5,7 @@ import {
 } from '@flight-school/domain/flightLog';
 import type { ReactElement } from 'react';
 import { Button, Row, Text } from '../../../../../components';
+import { useClose } from '../../../../../hooks/useClose';
 import { useNow } from '../../../../../hooks/useNow';
 import { useUser } from '../../../../../hooks/useUser';
 import { useWrite } from '../../../../../hooks/useWrite';
@@ -62,10 +63,11 @@ export function SchoolActions({ entry }: { entry: LogEntry }): ReactElement {
 export function PrivateActions({ id }: { id: string }): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
+  const close = useClose();
   const remove = useWrite(deletePrivateEntry, {
     onSuccess() {
       showToast(t('log.private.deleted'));
-      navigation.goBack();
+      close();
     },
   });
   async function askToRemove(): Promise<void> {
