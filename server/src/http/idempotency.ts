@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS } from '@flight-school/domain/time';
+import { DAY_MS, HOUR_MS, toIso } from '@flight-school/domain/time';
 import type { FastifyRequest } from 'fastify';
 import { statement } from '../db/statement';
 import { digest } from '../digest';
 import { requireStillSignedIn } from '../features/auth/sessions';
-import { brokenRule, invalid } from '../refusal';
+import { brokenRule, invalid, Refusal } from '../refusal';
 import type { Services, Unit } from '../services';
 import { tokenOf } from './access';
 import type { Api } from './api';
@@ -19,7 +19,7 @@ export const ERASED_REPLY = '';
 const findReply = statement((db, { id }: { id: string }) =>
   db
     .selectFrom('storedReplies')
-    .select(['fingerprint', 'reply'])
+    .select(['fingerprint', 'reply', 'createdAt'])
     .where('id', '=', id),
 );
 const storeReply = statement((db, row: StoredReplyRow) =>
@@ -39,8 +39,11 @@ async function writeOnce<Result>(
 
   const stored = await findReply.first(unit.db, { id });
   if (stored) {
+    const savedAt = toIso(stored.createdAt);
+    const refusal = (code: string, message: string): Refusal =>
+      new Refusal(422, { code, message, savedAt });
     if (stored.fingerprint !== fingerprint) {
-      throw brokenRule(
+      throw refusal(
         'key_reused',
         'This Idempotency-Key was used for a different request',
       );
@@ -50,6 +53,9 @@ async function writeOnce<Result>(
         'reply_erased',
         'This was already done. Its answer went with a deleted account',
       );
+    }
+    if (request.headers['idempotency-replay'] === 'refuse') {
+      throw refusal('already_saved', 'This request has been carried out');
     }
     return JSON.parse(stored.reply) as Result;
   }

@@ -22,6 +22,19 @@ onBothEngines('Idempotency-Key', openSchool => {
     expect((await student.ok.get('/wallet')).balanceMin).toBe(60);
   });
 
+  test('a caller can ask to be told of a repeat', async () => {
+    const { staff, student, clock } = await withFlyers(openSchool());
+    const sale = { userId: student.id, purchasedMin: 60 };
+    const strict = { ...KEY, 'idempotency-replay': 'refuse' };
+    const savedAt = new Date(clock.now()).toISOString();
+    await staff.ok.post('/staff/packages', sale, strict);
+    clock.advance(1_000);
+    expect(await staff.post('/staff/packages', sale, strict)).toMatchObject({
+      status: 422,
+      body: { code: 'already_saved', savedAt },
+    });
+  });
+
   test('a key belongs to one member and route', async () => {
     const { student, pilot, hire } = await withFlyers(openSchool());
     const { id } = await student.ok.post(
