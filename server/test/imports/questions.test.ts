@@ -34,6 +34,41 @@ onBothEngines('importing questions', open => {
     ]);
   });
 
+  test('tells questions with one text apart by their answers', async () => {
+    const { load, stored } = await setUp();
+    const [first, second] = [
+      'Law;Which?;e;f;g;None;a',
+      'Law;Which?;i;j;k;None;b',
+    ];
+    await load(csv(HEADER, first));
+    const [kept] = await stored();
+
+    const outcome = await load(csv(HEADER, second));
+    expect(outcome).toMatchObject({ added: 1, updated: 0 });
+    expect(outcome.notes).toEqual([
+      expect.stringMatching(/^Line 2: .*answers/),
+    ]);
+    const [, added] = await stored();
+
+    expect(
+      await load(csv(HEADER, 'Law;Which?;i;j;x;y;c', first)),
+    ).toMatchObject({ added: 0, updated: 1, unchanged: 1 });
+    expect(await stored()).toEqual([
+      kept,
+      { ...added, options: '["i","j","x","y"]', correctIndex: 2 },
+    ]);
+  });
+
+  test('keeps explanations unless the file has that column', async () => {
+    const { load, stored } = await setUp();
+    await load(csv(HEADER, `${STALL};b;Of attack`));
+    expect(
+      await load(csv(HEADER.replace(';explanation', ''), `${STALL};b`)),
+    ).toMatchObject({ unchanged: 1 });
+    await load(csv(HEADER, `${STALL};b;`));
+    expect(await stored()).toMatchObject([{ explanation: null }]);
+  });
+
   test('takes another spelling of a subject for the same one', async () => {
     const { load, stored } = await setUp();
     await load(csv(HEADER, 'Air law;One?;e;f;g;h;a'));

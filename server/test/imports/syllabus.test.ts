@@ -39,6 +39,17 @@ onBothEngines('importing a syllabus', open => {
     ]);
   });
 
+  test('keeps milestones unless the file has that column', async () => {
+    const { load, stored } = await setUp();
+    await load(csv(HEADER, 'Basics,2,Solo,45,yes'));
+    await load(csv('phase,code,title,minutes', 'Basics,2,Solo,60'));
+    expect(await stored()).toMatchObject([
+      { requiredMinutes: 60, isMilestone: true },
+    ]);
+    await load(csv(HEADER, 'Basics,2,Solo,60,'));
+    expect(await stored()).toMatchObject([{ isMilestone: false }]);
+  });
+
   test('reads a workbook as it is shown', async () => {
     const { load, stored } = await setUp();
     const rows = [

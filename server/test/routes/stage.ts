@@ -1,10 +1,7 @@
 import { HOUR_MS } from '@flight-school/domain/time';
 import { randomUUID } from 'node:crypto';
 import { seedSyllabus } from '../../src/demo/syllabus';
-import {
-  identifyQuestions,
-  saveQuestions,
-} from '../../src/features/theory/saveQuestions';
+import { saveQuestions } from '../../src/features/theory/saveQuestions';
 import { startMailbox } from '../support/mailbox';
 import { startSchool } from '../support/school';
 import { aChallenge, aPost } from './samples/study';
@@ -61,7 +58,9 @@ export async function setStage(school, cast = {}) {
     instructorIds: [people.teacher.id],
   });
   await school.services.write(seedSyllabus);
-  await school.services.write(unit => saveQuestions(unit, [QUESTION]));
+  const [{ after: question }] = await school.services.write(unit =>
+    saveQuestions(unit, [QUESTION]),
+  );
   await school.addAircraft({ intro: true });
 
   const serial = counter();
@@ -72,7 +71,7 @@ export async function setStage(school, cast = {}) {
     ...people,
     aircraft: await school.addAircraft(),
     exercise: (await school.staff.ok.get('/directory')).exercises[0],
-    questionId: identifyQuestions([QUESTION])[0].id,
+    questionId: question.id,
     post: await aPost(school),
     challenge: await aChallenge(school),
     serial,

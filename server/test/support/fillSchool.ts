@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  identifyQuestions,
-  saveQuestions,
-} from '../../src/features/theory/saveQuestions';
+import { saveQuestions } from '../../src/features/theory/saveQuestions';
 import { dual, solo, withFlyers } from './flying';
 import { PDF, upload } from './sampleFiles';
 
@@ -65,10 +62,10 @@ async function plantOwnRecords(school, leaver) {
   await leaver.ok.get('/notifications');
 
   const question = { subject: 'Air law', text: 'Why?', correctIndex: 0 };
-  await school.services.write(unit =>
+  const [{ after }] = await school.services.write(unit =>
     saveQuestions(unit, [{ ...question, options: ['a', 'b', 'c', 'd'] }]),
   );
-  const [{ id: questionId }] = identifyQuestions([question]);
+  const questionId = after.id;
   await own.patch('/theory/saved', { changes: [{ questionId, saved: true }] });
   await own.post('/theory/attempts', {
     id: randomUUID(),

@@ -20,7 +20,7 @@ export interface Outcome {
 export interface Report {
   problems: LineProblem[];
   notes: string[];
-  count(result: Effect, rows?: number): void;
+  count(result: Effect): void;
 }
 
 export interface ImportKind<Row> {
@@ -31,7 +31,12 @@ export interface ImportKind<Row> {
   /** Two rows with the same identity would overwrite each other. */
   identify(row: Row): string;
   identityName: string;
-  save(unit: Unit, rows: Numbered<Row>[], report: Report): Promise<void>;
+  save(
+    unit: Unit,
+    rows: Numbered<Row>[],
+    report: Report,
+    absentColumns: string[],
+  ): Promise<void>;
 }
 
 export interface ImportOptions {
@@ -144,16 +149,16 @@ export async function importFile<Row>(
   const report: Report = {
     problems,
     notes: outcome.notes,
-    count(result, count = 1) {
-      outcome[result] += count;
-      onProgress?.((done += count), rows.length);
+    count(result) {
+      outcome[result]++;
+      onProgress?.(++done, rows.length);
     },
   };
 
   const undo = new Error('Dry run');
   try {
     await services.write(async unit => {
-      await kind.save(unit, rows, report);
+      await kind.save(unit, rows, report, table.absent);
       refuseLines(problems);
       if (dryRun) {
         throw undo;

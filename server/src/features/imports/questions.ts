@@ -1,9 +1,6 @@
-import {
-  newQuestionSchema,
-  type NewQuestion,
-} from '@flight-school/domain/questions';
+import { newQuestionSchema } from '@flight-school/domain/questions';
 import { z } from 'zod';
-import { identifyQuestions, saveQuestions } from '../theory/saveQuestions';
+import { saveQuestions, stemOf } from '../theory/saveQuestions';
 import { effectOn } from './effect';
 import type { ImportKind } from './importFile';
 import { firstSpellings } from './labels';
@@ -30,32 +27,37 @@ const schema = z.object({
 });
 type QuestionLine = z.infer<typeof schema>;
 
-const toQuestion = (row: QuestionLine): NewQuestion => ({
-  subject: row.subject,
-  text: row.question,
-  options: [row.a, row.b, row.c, row.d],
-  correctIndex: row.correct,
-  explanation: row.explanation,
-});
-
 export const questions: ImportKind<QuestionLine> = {
   schema,
   durations: [],
   identify: row =>
     JSON.stringify([row.subject, row.question, row.a, row.b, row.c, row.d]),
   identityName: 'question and answers',
-  async save(unit, rows, report) {
-    const bank = await unit.db.selectFrom('questions').selectAll().execute();
-    const stored = new Map(
-      bank.map(row => [row.id, { ...row, options: JSON.parse(row.options) }]),
-    );
+  async save(unit, rows, report, absentColumns) {
+    const bank = await unit.db
+      .selectFrom('questions')
+      .select(['subject', 'text'])
+      .execute();
     const spell = firstSpellings(bank.map(row => row.subject));
-    const incoming = rows.map(row =>
-      toQuestion({ ...row, subject: spell(row.subject) }),
+    const hasExplanations = !absentColumns.includes('explanation');
+    const savings = await saveQuestions(
+      unit,
+      rows.map(row => ({
+        subject: spell(row.subject),
+        text: row.question,
+        options: [row.a, row.b, row.c, row.d],
+        correctIndex: row.correct,
+        explanation: hasExplanations ? row.explanation : undefined,
+      })),
     );
-    await saveQuestions(unit, incoming);
-    for (const question of identifyQuestions(incoming)) {
-      report.count(effectOn(stored.get(question.id), question));
+    const knownStems = new Set(bank.map(stemOf));
+    for (const [index, { before, after }] of savings.entries()) {
+      report.count(effectOn(before, after));
+      if (!before && knownStems.has(stemOf(after))) {
+        report.notes.push(
+          `Line ${rows[index]?.line}: added beside a stored question that has the same text but other answers.`,
+        );
+      }
     }
   },
 };

@@ -20,7 +20,7 @@ export const syllabus: ImportKind<z.infer<typeof schema>> = {
   durations: ['minutes'],
   identify: row => row.code,
   identityName: 'code',
-  async save(unit, rows, report) {
+  async save(unit, rows, report, absentColumns) {
     const stored = new Map(
       (await listExercises(unit)).map(exercise => [exercise.code, exercise]),
     );
@@ -31,7 +31,9 @@ export const syllabus: ImportKind<z.infer<typeof schema>> = {
         code,
         title,
         requiredMinutes: minutes,
-        isMilestone: milestone,
+        isMilestone: absentColumns.includes('milestone')
+          ? (stored.get(code)?.isMilestone ?? false)
+          : milestone,
       }),
     );
     await saveExercises(unit, exercises);

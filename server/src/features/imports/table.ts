@@ -16,6 +16,8 @@ export interface Table {
   problems: LineProblem[];
   /** Headers that name no known column, such as a misspelt optional one. */
   ignored: string[];
+  /** Optional columns that the file does not have. */
+  absent: string[];
 }
 
 const EMPTY: Cell = { text: '' };
@@ -107,6 +109,7 @@ export function readTable(grids: Grid[], columns: Columns): Table {
   const table: Table = {
     rows: [],
     problems: [],
+    absent: columns.optional.filter(name => !names.includes(name)),
     ignored: names.flatMap((name, index) =>
       known.includes(name) || !body.some(row => row.cells[index]?.text)
         ? []

@@ -24,21 +24,27 @@ function groupBySize(questions: Question[]): Question[][] {
   return groups;
 }
 
-/** Prepares a subject's downloads. The same questions give the same pieces. */
-export async function cutPieces({ db }: Unit, subject: string): Promise<void> {
+export async function listQuestions(
+  { db }: View,
+  subject: string,
+): Promise<Question[]> {
   const rows = await db
     .selectFrom('questions')
     .selectAll()
     .where('subject', '=', subject)
     .orderBy('id')
     .execute();
+  return rows.map(row => ({ ...row, options: JSON.parse(row.options) }));
+}
+
+/** Prepares a subject's downloads. The same questions give the same pieces. */
+export async function cutPieces(unit: Unit, subject: string): Promise<void> {
+  const { db } = unit;
   await db
     .deleteFrom('questionPieces')
     .where('subject', '=', subject)
     .execute();
-  for (const questions of groupBySize(
-    rows.map(row => ({ ...row, options: JSON.parse(row.options) })),
-  )) {
+  for (const questions of groupBySize(await listQuestions(unit, subject))) {
     const content = JSON.stringify({ questions });
     await db
       .insertInto('questionPieces')
