@@ -2,6 +2,7 @@ import type { School } from '@flight-school/domain/school';
 import { dateIn } from '@flight-school/domain/time';
 import type { Database } from './db/database';
 import type { Db } from './db/tables';
+import type { WriteWith } from './db/writeQueue';
 import { readSchool } from './features/school/school';
 import type { Settings } from './settings';
 
@@ -31,7 +32,7 @@ export interface Services {
   view(): Promise<View>;
   /** A view that no commit changes, for figures that must agree with each other. */
   snapshot<Result>(work: (view: View) => Promise<Result>): Promise<Result>;
-  write<Result>(work: (unit: Unit) => Promise<Result>): Promise<Result>;
+  write: WriteWith<Unit>;
 }
 
 export function createServices(
@@ -51,9 +52,10 @@ export function createServices(
     clock,
     view: () => viewOf(database.read),
     snapshot: work => database.snapshot(async db => work(await viewOf(db))),
-    write: work =>
-      database.write(async db =>
-        work({ ...(await viewOf(db)), writable: true }),
+    write: (work, subject) =>
+      database.write(
+        async db => work({ ...(await viewOf(db)), writable: true }),
+        subject,
       ),
   };
 }

@@ -2,17 +2,13 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Engine, EngineName } from './engine';
 import type { Db } from './tables';
-import { createWriteQueue } from './writeQueue';
+import { createWriteQueue, type WriteWith } from './writeQueue';
 
 export interface Database {
   engine: EngineName;
   /** Sees what is committed. */
   read: Db;
-  /**
-   * All or nothing, durable when it resolves, and never at the same time as
-   * another write. So `work` must not wait for the network or for another write.
-   */
-  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  write: WriteWith<Db>;
   /** Several reads of one unchanging state. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Rids SQLite's write-ahead log of old copies of rows. False when it cannot just now. */

@@ -51,6 +51,8 @@ export interface Engine {
 
 interface Link {
   engine: EngineName;
+  /** Serves all requests, not one transaction. */
+  shared: boolean;
   run: RunSql;
 }
 

@@ -38,6 +38,7 @@ function queryBuilderFor(client: pg.Pool | pg.PoolClient): Db {
   return queryBuilderOver(
     {
       engine: 'postgres',
+      shared: client instanceof pg.Pool,
       async run(text, parameters, name) {
         const result = await client
           .query({
@@ -64,6 +65,7 @@ export function openPostgres(connectionString: string): Engine {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: WAIT_LIMIT_MS,
+    pipeline: true,
   });
   pool.on('error', ignoreDrop);
   pool.on('connect', client => client.on('error', ignoreDrop));

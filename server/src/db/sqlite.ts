@@ -73,7 +73,7 @@ function prepare(handle: Sqlite.Database, sql: string): Prepared {
   };
 }
 
-function connect(file: string): Connection {
+function connect(file: string, { shared = false } = {}): Connection {
   const handle = explainingOutage(() => openHandle(file));
   const prepared = new LRUCache<string, Prepared>({
     max: 400,
@@ -84,7 +84,7 @@ function connect(file: string): Connection {
   return {
     handle,
     db: queryBuilderOver(
-      { engine: 'sqlite', run },
+      { engine: 'sqlite', shared, run },
       {
         createAdapter: () => new SqliteAdapter(),
         createQueryCompiler: () => new SqliteQueryCompiler(),
@@ -121,7 +121,7 @@ function emptyLog({ handle }: Connection): boolean {
 export function openSqlite(file: string): Engine {
   const writer = connect(file);
   // A second connection, so that reads never see a write before it is durable.
-  const reader = connect(file);
+  const reader = connect(file, { shared: true });
   reader.handle.pragma('query_only = ON');
   const spare: Connection[] = [];
 

@@ -7,6 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { WriteWith } from '../db/writeQueue';
 import type { Services, Unit } from '../services';
 
 /** Who may call a route: anyone, anyone signed in, or these roles. */
@@ -38,6 +39,6 @@ declare module 'fastify' {
      * `Services.write` under the request's Idempotency-Key. The result is stored
      * for replays, so a reply that holds a secret must use `Services.write`.
      */
-    write<Result>(work: (unit: Unit) => Promise<Result>): Promise<Result>;
+    write: WriteWith<Unit>;
   }
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, toIso } from '@flight-school/domain/time';
 import type { FastifyRequest } from 'fastify';
-import { statement } from '../db/statement';
+import { inserter, lookup } from '../db/gather';
 import { digest } from '../digest';
 import { requireStillSignedIn } from '../features/auth/sessions';
 import { brokenRule, invalid, Refusal } from '../refusal';
@@ -8,7 +8,6 @@ import type { Services, Unit } from '../services';
 import { tokenOf } from './access';
 import type { Api } from './api';
 import { repeatWhileServing } from './jobs';
-import type { StoredReplyRow } from './tables';
 
 const KEPT_MS = 7 * DAY_MS;
 const MAX_KEY_LENGTH = 255;
@@ -16,15 +15,10 @@ const MAX_KEY_LENGTH = 255;
 /** What is left of a reply that told of a member since deleted. */
 export const ERASED_REPLY = '';
 
-const findReply = statement((db, { id }: { id: string }) =>
-  db
-    .selectFrom('storedReplies')
-    .select(['fingerprint', 'reply', 'createdAt'])
-    .where('id', '=', id),
+const findReply = lookup('id', (db, isWanted) =>
+  db.selectFrom('storedReplies').selectAll().where(isWanted),
 );
-const storeReply = statement((db, row: StoredReplyRow) =>
-  db.insertInto('storedReplies').values(row),
-);
+const storeReply = inserter('storedReplies');
 
 async function writeOnce<Result>(
   unit: Unit,
@@ -37,7 +31,7 @@ async function writeOnce<Result>(
   // The key, which is never stored, salts bodies that hold a password.
   const fingerprint = digest(JSON.stringify([key, request.body]));
 
-  const stored = await findReply.first(unit.db, { id });
+  const [stored] = await findReply(unit.db, id);
   if (stored) {
     const savedAt = toIso(stored.createdAt);
     const refusal = (code: string, message: string): Refusal =>
@@ -60,7 +54,7 @@ async function writeOnce<Result>(
     return JSON.parse(stored.reply) as Result;
   }
   const result = await work(unit);
-  await storeReply.run(unit.db, {
+  await storeReply(unit.db, {
     id,
     userId,
     fingerprint,
@@ -74,7 +68,7 @@ async function writeOnce<Result>(
 export function enableWrites(api: Api, services: Services): void {
   api.decorateRequest('write', async function <
     Result,
-  >(this: FastifyRequest, work: (unit: Unit) => Promise<Result>) {
+  >(this: FastifyRequest, work: (unit: Unit) => Promise<Result>, subject?: string) {
     const key = String(this.headers['idempotency-key'] ?? '');
     if (key.length > MAX_KEY_LENGTH) {
       throw invalid(`Idempotency-Key: At most ${MAX_KEY_LENGTH} characters`);
@@ -85,7 +79,7 @@ export function enableWrites(api: Api, services: Services): void {
         await requireStillSignedIn(unit, tokenOf(this), this.caller);
       }
       return key ? writeOnce(unit, this, key, work) : work(unit);
-    });
+    }, subject);
   });
 
   repeatWhileServing(api, HOUR_MS, () =>

@@ -37,3 +37,47 @@ onBothEngines('writes that share a commit', openSchool => {
     expect(await days(database.read)).toEqual([1, 4]);
   });
 });
+
+onBothEngines('writes that name a subject', openSchool => {
+  const claim = (db, day) =>
+    db.insertInto('calendarVersions').values({ day, version: 1 }).execute();
+
+  test('run side by side, unless the subject is the same', async () => {
+    const { database } = (await openSchool()).services;
+    const steps = [];
+    const trace = (name, subject) =>
+      database.write(async db => {
+        steps.push(`${name} starts`);
+        await sql`select 1`.execute(db);
+        steps.push(`${name} ends`);
+      }, subject);
+    await Promise.all([trace('a', 'x'), trace('b', 'y'), trace('c', 'x')]);
+    expect(steps.join()).toBe(
+      'a starts,b starts,a ends,b ends,c starts,c ends',
+    );
+  });
+
+  test('one is not refused for a key that a failing neighbour held', async () => {
+    const { database } = (await openSchool()).services;
+    const results = await Promise.allSettled([
+      database.write(async db => {
+        await claim(db, 1);
+        throw new Error('refused');
+      }, 'x'),
+      database.write(db => claim(db, 1), 'y'),
+      database.write(db => claim(db, 2), 'z'),
+    ]);
+    expect(results).toMatchObject([
+      { reason: { message: 'refused' } },
+      { status: 'fulfilled' },
+      { status: 'fulfilled' },
+    ]);
+    expect(
+      await database.read
+        .selectFrom('calendarVersions')
+        .select('day')
+        .orderBy('day')
+        .execute(),
+    ).toEqual([{ day: 1 }, { day: 2 }]);
+  });
+});

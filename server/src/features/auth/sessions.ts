@@ -1,7 +1,7 @@
 import type { User } from '@flight-school/domain/people';
 import { DAY_MS, HOUR_MS } from '@flight-school/domain/time';
 import { randomBytes } from 'node:crypto';
-import { statement } from '../../db/statement';
+import { lookup } from '../../db/gather';
 import { digest } from '../../digest';
 import { forbidden, Refusal } from '../../refusal';
 import type { Services, Unit, View } from '../../services';
@@ -10,13 +10,13 @@ import { toUser } from '../people/users';
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 const TOUCH_AFTER_MS = HOUR_MS;
 
-const selectSession = statement((db, { tokenHash }: { tokenHash: string }) =>
+const selectSession = lookup('tokenHash', (db, isWanted) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select('lastUsedAt')
-    .where('tokenHash', '=', tokenHash),
+    .select(['tokenHash', 'lastUsedAt'])
+    .where(isWanted),
 );
 
 export async function openSession(
@@ -42,7 +42,7 @@ export async function findSessionUser(
   token: string,
 ): Promise<User | null> {
   const tokenHash = digest(token);
-  const row = await selectSession.first(database.read, { tokenHash });
+  const [row] = await selectSession(database.read, tokenHash);
   const now = clock();
   if (!row?.active || now - row.lastUsedAt > IDLE_LIMIT_MS) {
     return null;
@@ -71,7 +71,7 @@ export async function requireStillSignedIn(
   token: string,
   { role }: Pick<User, 'role'>,
 ): Promise<void> {
-  const row = await selectSession.first(db, { tokenHash: digest(token) });
+  const [row] = await selectSession(db, digest(token));
   if (!row?.active) {
     throw new Refusal(401, {
       code: 'unauthorized',

@@ -1,5 +1,6 @@
 import { DAY_MS, type Span } from '@flight-school/domain/time';
 import { sql } from 'kysely';
+import { gathered, givenRows } from '../../db/gather';
 import { statement } from '../../db/statement';
 import type { Unit, View } from '../../services';
 
@@ -15,16 +16,21 @@ const daysOf = ({ start, end }: Span): Days => ({
   last: Math.floor((end - 1) / DAY_MS),
 });
 
-const bumpDay = statement((db, { day }: { day: number }) =>
-  db
-    .insertInto('calendarVersions')
-    .values({ day, version: 1 })
-    .onConflict(conflict =>
-      conflict.column('day').doUpdateSet(eb => ({
-        version: eb('calendarVersions.version', '+', 1),
-      })),
+const upsertDays = statement((db, { json }: { json: string }) => ({
+  compile: () =>
+    sql`
+    insert into "calendarVersions" (day, version)
+    select distinct day, 1 from ${givenRows(db, json, { day: 'bigint' })} where true
+    on conflict (day) do update set version = "calendarVersions".version + 1`.compile(
+      db,
     ),
-);
+}));
+
+const bumpDay = gathered<number, null>(async (db, days) => {
+  const json = JSON.stringify(days.map(day => ({ day })));
+  await upsertDays.run(db, { json });
+  return days.map(() => null);
+});
 
 const sumVersions = statement((db, { first, last }: Days) =>
   db
@@ -37,13 +43,15 @@ const sumVersions = statement((db, { first, last }: Days) =>
 
 export async function touchCalendar({ db }: Unit, span: Span): Promise<void> {
   const { first, last } = daysOf(span);
-  for (let day = first; day <= last; day++) {
-    await bumpDay.run(db, { day });
-  }
+  await Promise.all(
+    Array.from({ length: last - first + 1 }, (_, index) =>
+      bumpDay(db, first + index),
+    ),
+  );
 }
 
 export async function touchWholeCalendar({ db }: Unit): Promise<void> {
-  await bumpDay.run(db, { day: EVERY_DAY });
+  await bumpDay(db, EVERY_DAY);
 }
 
 /** Grows whenever any process changes what the span shows. */

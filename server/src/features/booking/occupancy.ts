@@ -1,6 +1,12 @@
 import { blockHits, type Claim } from '@flight-school/domain/blocks';
-import { DAY_MS, STEP_MS, type Span } from '@flight-school/domain/time';
+import {
+  DAY_MS,
+  overlaps,
+  STEP_MS,
+  type Span,
+} from '@flight-school/domain/time';
 import { sql } from 'kysely';
+import { gathered, givenRows } from '../../db/gather';
 import { statement } from '../../db/statement';
 import type { Unit, View } from '../../services';
 import { touchCalendar } from './calendarVersions';
@@ -35,34 +41,64 @@ const selectBlocks = statement((db, { start, end }: Span) =>
     .where('start', '<', end),
 );
 
+const loadBlocks = gathered<Span, BlockRow[]>(async (db, spans) => {
+  const blocks = await selectBlocks.all(db, {
+    start: Math.min(...spans.map(span => span.start)),
+    end: Math.max(...spans.map(span => span.end)),
+  });
+  return spans.map(span => blocks.filter(block => overlaps(block, span)));
+});
+
 export const listBlocksDuring = (
   { db }: View,
-  { start, end }: Span,
-): Promise<BlockRow[]> => selectBlocks.all(db, { start, end });
-
-interface StepClaim extends Omit<Claim, keyof Span>, Steps {
-  holderId: string;
-  expiresAt: number | null;
-  now: number;
-}
+  span: Span,
+): Promise<BlockRow[]> => loadBlocks(db, span);
 
 // A step that is taken is skipped, unless its hold has run out.
-const insertSteps = statement((db, claim: StepClaim) => ({
-  compile: () =>
-    sql`
-    with recursive steps (step) as (
-      select cast(${claim.first} as integer)
-      union all select step + 1 from steps where step < ${claim.last}
-    ), resources (id) as (
-      values (${claim.aircraftId}), (${claim.instructorId}), (${claim.userId})
+const insertSteps = statement(
+  (db, { json, now }: { json: string; now: number }) => ({
+    compile: () =>
+      sql<{ holderId: string }>`
+    with recursive steps (resource, step, final, holder, expiry) as (
+      select * from ${givenRows(db, json, {
+        resourceId: 'text',
+        first: 'bigint',
+        last: 'bigint',
+        holderId: 'text',
+        expiresAt: 'bigint',
+      })}
+      union all
+      select resource, step + 1, final, holder, expiry from steps where step < final
     )
     insert into occupancy ("resourceId", step, "holderId", "expiresAt")
-    select id, step, ${claim.holderId}, cast(${claim.expiresAt} as bigint)
-    from resources, steps where id is not null
+    select resource, step, holder, expiry from steps where true
     on conflict ("resourceId", step) do update
     set "holderId" = excluded."holderId", "expiresAt" = excluded."expiresAt"
-    where occupancy."expiresAt" <= ${claim.now}`.compile(db),
-}));
+    where occupancy."expiresAt" <= ${now}
+    returning "holderId"`.compile(db),
+  }),
+);
+
+/** Resolves to the number of steps that the holder got. */
+const takeSteps = gathered<{ holder: Holder; now: number }, number>(
+  async (db, calls) => {
+    const wanted = calls.flatMap(({ holder }) =>
+      resourcesOf(holder).map(resourceId => ({
+        resourceId,
+        ...stepsOf(holder),
+        holderId: holder.id,
+        expiresAt: holder.expiresAt,
+      })),
+    );
+    const taken = await insertSteps.all(db, {
+      json: JSON.stringify(wanted),
+      now: Math.min(...calls.map(call => call.now)),
+    });
+    return calls.map(
+      ({ holder }) => taken.filter(row => row.holderId === holder.id).length,
+    );
+  },
+);
 
 /** Frees whatever the holder still has of its time. */
 export async function vacate(unit: Unit, holder: Holder): Promise<void> {
@@ -84,16 +120,7 @@ export async function occupy(unit: Unit, holder: Holder): Promise<boolean> {
     return false;
   }
   const { first, last } = stepsOf(holder);
-  const taken = await insertSteps.run(unit.db, {
-    aircraftId: holder.aircraftId,
-    instructorId: holder.instructorId,
-    userId: holder.userId,
-    first,
-    last,
-    holderId: holder.id,
-    expiresAt: holder.expiresAt ?? null,
-    now: unit.now,
-  });
+  const taken = await takeSteps(unit.db, { holder, now: unit.now });
   if (taken < (last - first + 1) * resourcesOf(holder).length) {
     await vacate(unit, holder);
     return false;

@@ -9,8 +9,8 @@ import { findShortfall } from '@flight-school/domain/funding';
 import type { Actor, User } from '@flight-school/domain/people';
 import { toIsoSpan, toSpan } from '@flight-school/domain/time';
 import type { Shortfall } from '@flight-school/domain/wallet';
+import { inserter } from '../../db/gather';
 import { newId } from '../../db/ids';
-import { statement } from '../../db/statement';
 import { brokenRule, Refusal, refuseIf } from '../../refusal';
 import type { Unit } from '../../services';
 import { resolveMember } from '../people/resolveMember';
@@ -28,9 +28,7 @@ interface Placement extends Pick<BookingRow, 'status' | 'supervisorId'> {
   walletWarning: Shortfall | null;
 }
 
-const insertBooking = statement((db, row: BookingRow) =>
-  db.insertInto('bookings').values(row),
-);
+const insertBooking = inserter('bookings');
 
 /** Checks time, overlap and wallet in that order, and takes the slot. */
 async function place(
@@ -101,7 +99,7 @@ export async function createBooking(
     cancelledAt: null,
     cancelReason: null,
   };
-  await insertBooking.run(unit.db, row);
+  await insertBooking(unit.db, row);
   const event = row.status === 'requested' ? 'requested' : 'booked';
   await announce(unit, row, event, actor.id);
   const booking = toBooking({

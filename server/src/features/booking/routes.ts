@@ -36,7 +36,11 @@ export const bookingRoutes: Feature = (api, services) => {
       },
     },
     request =>
-      request.write(unit => createBooking(unit, request.user, request.body)),
+      request.write(
+        unit => createBooking(unit, request.user, request.body),
+        // Bookings meet only in a member's wallet and in occupancy's primary key.
+        request.body.userId || request.user.id,
+      ),
   );
 
   api.get(
@@ -142,7 +146,7 @@ export const bookingRoutes: Feature = (api, services) => {
     '/bookings/:id/complete',
     {
       schema: {
-        summary: 'File the flight and debit the wallet',
+        summary: 'Complete the flight and debit the wallet',
         'x-access': ['pilot', 'instructor', 'staff'],
         params: idParamsSchema,
         body: flightReportSchema,

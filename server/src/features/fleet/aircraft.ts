@@ -1,5 +1,5 @@
 import type { Aircraft } from '@flight-school/domain/aircraft';
-import { statement } from '../../db/statement';
+import { lookup } from '../../db/gather';
 import { found } from '../../refusal';
 import type { View } from '../../services';
 import type { AircraftRow } from './tables';
@@ -10,12 +10,13 @@ const toAircraft = (row: AircraftRow): Aircraft => ({
   active: row.active === 1,
 });
 
-const selectAircraft = statement((db, { id }: { id: string }) =>
-  db.selectFrom('aircraft').selectAll().where('id', '=', id),
+const selectAircraft = lookup('id', (db, isWanted) =>
+  db.selectFrom('aircraft').selectAll().where(isWanted),
 );
 
 export async function getAircraft({ db }: View, id: string): Promise<Aircraft> {
-  return toAircraft(found(await selectAircraft.first(db, { id }), 'aircraft'));
+  const [row] = await selectAircraft(db, id);
+  return toAircraft(found(row, 'aircraft'));
 }
 
 export async function listAircraft({ db }: View): Promise<Aircraft[]> {

@@ -1,22 +1,19 @@
 import type { Topic } from '@flight-school/domain/notifications';
+import { inserter } from '../../db/gather';
 import { newId } from '../../db/ids';
-import { statement } from '../../db/statement';
 import type { Unit } from '../../services';
 import { mailBookingChange } from './bookingMail';
-import type { NotificationRow } from './tables';
 
 export type Notice = Topic & { userId: string };
 
-const insertNotification = statement((db, row: NotificationRow) =>
-  db.insertInto('notifications').values(row),
-);
+const insertNotification = inserter('notifications');
 
 export async function notify(
   unit: Unit,
   notice: Notice,
   { id, at } = { id: newId(), at: unit.now },
 ): Promise<void> {
-  await insertNotification.run(unit.db, {
+  await insertNotification(unit.db, {
     ...notice,
     id,
     detail: JSON.stringify(notice.detail),

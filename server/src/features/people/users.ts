@@ -1,8 +1,8 @@
 import { searchKey } from '@flight-school/domain/fields';
 import type { NewUser, User } from '@flight-school/domain/people';
 import { toIso } from '@flight-school/domain/time';
+import { lookup } from '../../db/gather';
 import { newShortId } from '../../db/ids';
-import { statement } from '../../db/statement';
 import { brokenRule, found } from '../../refusal';
 import type { Unit, View } from '../../services';
 import type { UserRow } from './tables';
@@ -19,17 +19,18 @@ export const toUser = (row: UserRow): User => ({
   createdAt: toIso(row.createdAt),
 });
 
-const selectUser = statement((db, { id }: { id: string }) =>
-  db.selectFrom('users').selectAll().where('id', '=', id),
+const selectUser = lookup('id', (db, isWanted) =>
+  db.selectFrom('users').selectAll().where(isWanted),
 );
 
 export async function getUser({ db }: View, id: string): Promise<User> {
-  return toUser(found(await selectUser.first(db, { id }), 'member'));
+  const [row] = await selectUser(db, id);
+  return toUser(found(row, 'member'));
 }
 
 /** Like `getUser`, but a deleted account, which only history may name, is not found. */
 export async function getAccount({ db }: View, id: string): Promise<User> {
-  const row = await selectUser.first(db, { id });
+  const [row] = await selectUser(db, id);
   return toUser(found(row?.erasedAt === null ? row : undefined, 'member'));
 }
 

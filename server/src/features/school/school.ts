@@ -1,4 +1,5 @@
 import type { School } from '@flight-school/domain/school';
+import { gathered } from '../../db/gather';
 import { statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import { OperatorError } from '../../operatorError';
@@ -7,10 +8,14 @@ const selectSchool = statement(db =>
   db.selectFrom('school').select('settings'),
 );
 
-export async function findSchool(db: Db): Promise<School | undefined> {
+const loadSchool = gathered<'school', School | undefined>(async (db, calls) => {
   const row = await selectSchool.first(db, {});
-  return row && (JSON.parse(row.settings) as School);
-}
+  const school = row && (JSON.parse(row.settings) as School);
+  return calls.map(() => school);
+});
+
+export const findSchool = (db: Db): Promise<School | undefined> =>
+  loadSchool(db, 'school');
 
 export const noSchoolYet = (): OperatorError =>
   new OperatorError(

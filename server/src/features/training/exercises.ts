@@ -1,12 +1,12 @@
 import type { Exercise, NewExercise } from '@flight-school/domain/syllabus';
+import { lookup } from '../../db/gather';
 import { newShortId } from '../../db/ids';
-import { statement } from '../../db/statement';
 import { toFlag } from '../../db/tables';
 import { found } from '../../refusal';
 import type { Unit, View } from '../../services';
 
-const selectExercise = statement((db, { id }: { id: string }) =>
-  db.selectFrom('exercises').select('id').where('id', '=', id),
+const selectExercise = lookup('id', (db, isWanted) =>
+  db.selectFrom('exercises').select('id').where(isWanted),
 );
 
 export async function requireExercise(
@@ -14,7 +14,7 @@ export async function requireExercise(
   id: string | null,
 ): Promise<void> {
   if (id !== null) {
-    found(await selectExercise.first(db, { id }), 'exercise');
+    found((await selectExercise(db, id))[0], 'exercise');
   }
 }
 

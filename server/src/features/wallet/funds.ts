@@ -2,14 +2,10 @@ import type { Funds } from '@flight-school/domain/funding';
 import { balanceOf, sumOf } from '@flight-school/domain/ledger';
 import { minutesIn, toIsoSpan } from '@flight-school/domain/time';
 import type { HourPackage, Wallet } from '@flight-school/domain/wallet';
-import { statement } from '../../db/statement';
+import { lookup } from '../../db/gather';
 import { todayOf, type View } from '../../services';
 import { listHolds } from '../booking/holds';
 import type { PackageRow } from './tables';
-
-interface Owner {
-  userId: string;
-}
 
 /** What one flight still owes. */
 export interface Debt {
@@ -18,26 +14,27 @@ export interface Debt {
   deltaMin: number;
 }
 
-const selectPackages = statement((db, { userId }: Owner) =>
+const selectPackages = lookup('userId', (db, isWanted) =>
   db
     .selectFrom('packages')
     .selectAll()
-    .where('userId', '=', userId)
+    .where(isWanted)
     .orderBy('purchasedAt')
     .orderBy('position'),
 );
 
-const selectDebts = statement((db, { userId }: Owner) =>
+const selectDebts = lookup('userId', (db, isWanted) =>
   db
     .selectFrom('ledger')
     .select(eb => [
+      'userId',
       'entryId',
       'bookingId',
       eb.fn.sum<number>('deltaMin').as('deltaMin'),
     ])
-    .where('userId', '=', userId)
+    .where(isWanted)
     .where('packageId', 'is', null)
-    .groupBy(['entryId', 'bookingId'])
+    .groupBy(['userId', 'entryId', 'bookingId'])
     .having(eb => eb.fn.sum('deltaMin'), '<', 0)
     .orderBy(eb => eb.fn.min('position')),
 );
@@ -46,11 +43,11 @@ const selectDebts = statement((db, { userId }: Owner) =>
 export const listPackages = (
   { db }: View,
   userId: string,
-): Promise<PackageRow[]> => selectPackages.all(db, { userId });
+): Promise<PackageRow[]> => selectPackages(db, userId);
 
 /** Oldest first. */
 export const listDebts = ({ db }: View, userId: string): Promise<Debt[]> =>
-  selectDebts.all(db, { userId });
+  selectDebts(db, userId);
 
 export const toPackage = (row: PackageRow): HourPackage => ({
   id: row.id,
@@ -67,11 +64,12 @@ export async function readFunds(
   view: View,
   userId: string,
 ): Promise<Funds & { packages: PackageRow[] }> {
-  return {
-    packages: await listPackages(view, userId),
-    debtMin: sumOf(await listDebts(view, userId), debt => -debt.deltaMin),
-    holds: await listHolds(view, userId),
-  };
+  const [packages, debts, holds] = await Promise.all([
+    listPackages(view, userId),
+    listDebts(view, userId),
+    listHolds(view, userId),
+  ]);
+  return { packages, debtMin: sumOf(debts, debt => -debt.deltaMin), holds };
 }
 
 export async function readWallet(view: View, userId: string): Promise<Wallet> {
