@@ -112,6 +112,11 @@ onBothEngines('blocks', openSchool => {
       'displaced',
     ]);
     expect(
+      await outcome(
+        student.patch(`/bookings/${id}`, span(2, '10:00', '11:00')),
+      ),
+    ).toEqual([409, 'slot_taken']);
+    expect(
       (await student.ok.patch(`/bookings/${id}`, span(3, '10:00', '11:00')))
         .displacedBy,
     ).toBeNull();

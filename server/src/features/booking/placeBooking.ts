@@ -128,7 +128,8 @@ export async function moveBooking(
   const stays = (['aircraftId', 'instructorId', 'start', 'end'] as const).every(
     field => slot[field] === before[field],
   );
-  if (stays) {
+  // Asking for a lost slot again is refused, with alternatives.
+  if (stays && !(before.displacedBy && exerciseId === before.exerciseId)) {
     const unmoved = await updateBooking(unit, id, { exerciseId });
     return { ...toBooking(unmoved), walletWarning: null };
   }
