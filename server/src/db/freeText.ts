@@ -1,34 +1,71 @@
-import { sql, type Expression } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from './database';
 import type { Db, Tables } from './tables';
 
-/** Gives the text back with one person's name and contacts struck out. */
+const PAGE_ROWS = 200;
+
+/** Gives the text back with some people's names and contacts struck out. */
 export type Redact = (text: string) => string;
 
-interface TextColumn<Table extends keyof Tables> {
-  table: Table;
-  column: keyof Tables[Table] & string;
-  /** Indexed columns that lead back to a row; `id` by default. */
-  keys?: (keyof Tables[Table] & string)[];
-  where?: Expression<boolean>;
-}
+type ColumnOf<Table extends keyof Tables> = keyof Tables[Table] & string;
 
-/** Matches in code, since the engines fold case and accents differently. */
-export async function redactColumn<Table extends keyof Tables>(
+/** The columns of one table in which anyone may be mentioned. */
+export type FreeText = {
+  [Table in keyof Tables]: {
+    table: Table;
+    columns: ColumnOf<Table>[];
+    /** The primary key; `id` by default. */
+    keys?: ColumnOf<Table>[];
+    /** For columns that hold more than plain text. */
+    rewrite?: (value: string, redact: Redact) => string;
+  };
+}[keyof Tables];
+
+type Row = Record<string, unknown>;
+
+/** Gives the page's last row, or nothing at the table's end. */
+async function redactPage(
   db: Db,
-  { table, column, keys, where = sql`1 = 1` }: TextColumn<Table>,
+  { table, columns, keys = ['id'], rewrite }: FreeText,
+  after: Row | undefined,
   redact: Redact,
-): Promise<void> {
-  const names: string[] = [...(keys ?? ['id']), column];
-  const { rows } = await sql<Record<string, unknown>>`
-    select distinct ${sql.join(names.map(sql.ref))} from ${sql.table(table)}
-    where ${sql.ref(column)} is not null and ${where}`.execute(db);
+): Promise<Row | undefined> {
+  const key = sql.join(keys.map(sql.ref));
+  const keyOf = (row: Row): RawBuilder<unknown> =>
+    sql.join(keys.map(name => row[name]));
+  const { rows } = await sql<Row>`
+    select ${key}, ${sql.join(columns.map(sql.ref))} from ${sql.table(table)}
+    ${after ? sql`where (${key}) > (${keyOf(after)})` : sql``}
+    order by ${key} limit ${PAGE_ROWS}`.execute(db);
+
   for (const row of rows) {
-    const redacted = redact(String(row[column]));
-    if (redacted !== row[column]) {
-      const isThisRow = names.map(name => sql`${sql.ref(name)} = ${row[name]}`);
-      await sql`
-        update ${sql.table(table)} set ${sql.ref(column)} = ${redacted}
-        where ${sql.join([where, ...isThisRow], sql` and `)}`.execute(db);
+    for (const column of columns) {
+      const text = row[column];
+      const redacted =
+        typeof text === 'string'
+          ? (rewrite?.(text, redact) ?? redact(text))
+          : text;
+      if (redacted !== text) {
+        await sql`
+          update ${sql.table(table)} set ${sql.ref(column)} = ${redacted}
+          where (${key}) = (${keyOf(row)})`.execute(db);
+      }
     }
   }
+  return rows[PAGE_ROWS - 1];
+}
+
+/**
+ * Each page is a short write of its own, so that no other waits long. Matches
+ * in code, since the engines fold case and accents differently.
+ */
+export async function redactTable(
+  database: Database,
+  freeText: FreeText,
+  redact: Redact,
+): Promise<void> {
+  let last: Row | undefined;
+  do {
+    last = await database.write(db => redactPage(db, freeText, last, redact));
+  } while (last);
 }

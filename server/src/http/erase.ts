@@ -1,36 +1,31 @@
-import type { Redact } from '../db/redactColumn';
+import type { FreeText, Redact } from '../db/freeText';
 import type { Unit } from '../services';
 import { ERASED_REPLY } from './idempotency';
 
-/**
- * Drops a member's own stored replies, and blanks other callers' that hold the member's id,
- * one of `recordIds` or a mention. Those keys stay, so that a retry still repeats nothing.
- */
+const mentions = (value: unknown, redact: Redact): boolean =>
+  typeof value === 'string'
+    ? redact(value) !== value
+    : Object.values(value ?? {}).some(part => mentions(part, redact));
+
+/** A reply that mentions someone is blanked. Its key stays, so that a retry still repeats nothing. */
+export const REPLY_TEXT: FreeText = {
+  table: 'storedReplies',
+  columns: ['reply'],
+  rewrite: (reply, redact) =>
+    reply === ERASED_REPLY || mentions(JSON.parse(reply), redact)
+      ? ERASED_REPLY
+      : reply,
+};
+
+/** Drops the replies stored for the member with this id, and blanks others that hold the id. */
 export async function eraseRepliesAbout(
   { db }: Unit,
-  userId: string,
-  recordIds: string[],
-  redact: Redact,
+  id: string,
 ): Promise<void> {
-  await db.deleteFrom('storedReplies').where('userId', '=', userId).execute();
-  const ids = new Set([userId, ...recordIds]);
-  const tells = (value: unknown): boolean =>
-    typeof value === 'string'
-      ? ids.has(value) || redact(value) !== value
-      : Object.values(value ?? {}).some(tells);
-
-  const stored = await db
-    .selectFrom('storedReplies')
-    .select(['id', 'reply'])
-    .where('reply', '!=', ERASED_REPLY)
+  await db.deleteFrom('storedReplies').where('userId', '=', id).execute();
+  await db
+    .updateTable('storedReplies')
+    .set({ reply: ERASED_REPLY })
+    .where('reply', 'like', `%"${id}"%`)
     .execute();
-  for (const { id, reply } of stored) {
-    if (tells(JSON.parse(reply))) {
-      await db
-        .updateTable('storedReplies')
-        .set({ reply: ERASED_REPLY })
-        .where('id', '=', id)
-        .execute();
-    }
-  }
 }

@@ -1,16 +1,24 @@
 import { DELETED_MEMBER } from '@flight-school/domain/deletion';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { redactorFor } from '../../src/features/deletion/mentions';
+import { sweepForLeavers } from '../../src/features/deletion/sweep';
+import { addComment } from '../../src/features/news/comments';
 import { onBothEngines, openSchool } from '../support/engines';
 import { readEveryRow } from '../support/everyRow';
 import { LEAVER } from '../support/fillSchool';
 import { expectConsistent } from '../support/invariants';
+import { spawnServer } from '../support/process';
 import { findTraces, namesLeaver, schoolFullOf } from './traces';
 
-const carryOut = ({ staff, leaver }) =>
+const deleteLeaver = ({ staff, leaver }) =>
   staff.ok.post(`/staff/deletions/${leaver.id}/carry-out`);
+
+async function carryOut(school) {
+  await deleteLeaver(school);
+  await sweepForLeavers(school.services);
+}
 
 const HISTORY = [
   'bookings',
@@ -73,6 +81,18 @@ onBothEngines('deleting an account', open => {
     },
   );
 
+  test('the sweep reaches every page of a long table', async () => {
+    const school = await schoolFullOf('student', open);
+    const [post] = (await school.staff.ok.get('/posts')).items;
+    await school.services.write(async unit => {
+      for (let index = 0; index < 450; index++) {
+        await addComment(unit, school.staff, post.id, { body: LEAVER.name });
+      }
+    });
+    await carryOut(school);
+    expect(await findTraces(school.services)).toEqual([]);
+  });
+
   test('text about others keeps its other words, and the calendar forgets at once', async () => {
     const school = await schoolFullOf('student', open);
     const week = async () =>
@@ -101,8 +121,11 @@ test("SQLite's files keep no copy, in free pages or in the log", async () => {
       /chrz(a|ą)szczy/i.test(readFileSync(join(DATA_DIR, file), 'utf8')),
     );
   expect(filesWithSurname()).toContain('school.sqlite-wal');
-  await carryOut(school);
-  expect(filesWithSurname()).toEqual([]);
+  await deleteLeaver(school);
+  // A server that starts later finishes the work.
+  const server = await spawnServer(school.location.env);
+  onTestFinished(() => server.stop());
+  await expect.poll(filesWithSurname, { timeout: 30_000 }).toEqual([]);
 });
 
 test('a reader holds up the emptying of the log, but not the deletion', async () => {
@@ -122,7 +145,7 @@ test.each([
   ['<zc.private@home.example>.', '<#>.'],
   ['Żaneta Nowak, 1601987345, abc.zc.private@home.example', null],
 ])('striking out in "%s"', (text, expected) => {
-  expect(redactorFor(LEAVER, 'PL')(text)).toBe(
+  expect(redactorFor([LEAVER], 'PL')(text)).toBe(
     expected?.replaceAll('#', DELETED_MEMBER) ?? text,
   );
 });
@@ -131,6 +154,6 @@ test('a short or odd name or phone strikes out nothing else', () => {
   const text = 'A lesson in SP-ABC (a) at 12, with Jan Nowakowski';
   for (const name of ['A', '.* (a', 'Jan Nowak']) {
     const person = { name, email: 'a@b.example', phone: '12' };
-    expect(redactorFor(person, null)(text)).toBe(text);
+    expect(redactorFor([person], null)(text)).toBe(text);
   }
 });

@@ -1,6 +1,7 @@
 import { DELETED_MEMBER } from '@flight-school/domain/deletion';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { sweepForLeavers } from '../../src/features/deletion/sweep';
 import { onBothEngines } from '../support/engines';
 import { dual, outcome, withFlyers } from '../support/flying';
 import { expectConsistent } from '../support/invariants';
@@ -192,6 +193,7 @@ onBothEngines('requests for deletion', open => {
     await sell(student);
     const first = await sell(pilot);
     await remove(school, student);
+    await sweepForLeavers(school.services);
     expect(await outcome(sell(student))).toEqual([422, 'reply_erased']);
     expect((await sell(pilot)).body).toEqual(first.body);
   });

@@ -119,6 +119,13 @@ async function plantAtTheDoor(school, leaver) {
   await keyed(leaver).put('/me/deletion');
 }
 
+/** Someone else, deleted so lately that no sweep has run. */
+async function plantUnsweptDeletion(school) {
+  const gone = await school.addPerson('pilot', { name: 'Wenanty Odeszlo' });
+  await gone.ok.put('/me/deletion');
+  await school.staff.ok.post(`/staff/deletions/${gone.id}/carry-out`);
+}
+
 async function plantForRole(school, leaver) {
   const own = keyed(leaver);
   const staff = keyed(school.staff);
@@ -190,5 +197,6 @@ export async function fillSchool(opening, role) {
   await plantOwnRecords(school, leaver);
   await plantInCommunity(school, leaver);
   await plantAtTheDoor(school, leaver);
+  await plantUnsweptDeletion(school);
   return { ...school, leaver };
 }

@@ -14,6 +14,7 @@ import challenges from './014-challenges';
 import news from './015-news';
 import deletion from './016-deletion';
 import guestMail from './020-guest-mail';
+import leavers from './022-leavers';
 import type { Migration } from './migration';
 
 /** In order. A released migration never changes; add another. */
@@ -34,4 +35,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '015-news': news,
   '016-deletion': deletion,
   '020-guest-mail': guestMail,
+  '022-leavers': leavers,
 };

@@ -1,11 +1,14 @@
-import { redactColumn, type Redact } from '../../db/redactColumn';
+import type { FreeText } from '../../db/freeText';
 import type { Unit } from '../../services';
+
+export const AVAILABILITY_TEXT: FreeText = {
+  table: 'availability',
+  columns: ['note'],
+};
 
 export async function eraseAvailabilityOf(
   { db }: Unit,
   userId: string,
-  redact: Redact,
 ): Promise<void> {
   await db.deleteFrom('availability').where('userId', '=', userId).execute();
-  await redactColumn(db, { table: 'availability', column: 'note' }, redact);
 }

@@ -1,11 +1,14 @@
-import { redactColumn, type Redact } from '../../db/redactColumn';
+import type { FreeText } from '../../db/freeText';
 import type { Unit } from '../../services';
+
+export const CHALLENGE_TEXT: FreeText = {
+  table: 'challenges',
+  columns: ['title'],
+};
 
 export async function eraseChallengesOf(
   { db }: Unit,
   userId: string,
-  redact: Redact,
 ): Promise<void> {
   await db.deleteFrom('participants').where('userId', '=', userId).execute();
-  await redactColumn(db, { table: 'challenges', column: 'title' }, redact);
 }

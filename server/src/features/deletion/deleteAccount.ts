@@ -11,18 +11,17 @@ import { anonymiseLogOf } from '../flightLog/erase';
 import { eraseIntrosOf } from '../intro/erase';
 import { dropMailTo } from '../mail/queue';
 import { eraseFromNews } from '../news/erase';
-import { eraseNotificationsOf } from '../notifications/inbox';
 import { anonymiseUser } from '../people/erase';
 import { dropDemoSignIn } from '../school/erase';
 import { eraseTheoryOf } from '../theory/erase';
 import { eraseTrainingOf } from '../training/erase';
 import { anonymiseLedgerOf } from '../wallet/erase';
-import { contactsOf, redactorFor } from './mentions';
+import { contactsOf } from './mentions';
 import { dropRequest, getRequester } from './requests';
 
 /**
  * Text about the member goes whole, as it can describe them in any words.
- * Text about others stays, with the member's name and contacts struck out.
+ * What needs a search of whole tables is left to `sweepForLeavers`.
  */
 export async function deleteAccount(
   unit: Unit,
@@ -30,26 +29,29 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const member = await getRequester(unit, userId);
-  const redact = redactorFor(member, unit.school.country);
+  const { name, email, phone } = member;
+  await unit.db
+    .insertInto('leavers')
+    .values({ userId, name, email, phone })
+    .execute();
   await dropRequest(unit, userId);
   await anonymiseUser(unit, userId);
   await eraseSignInsOf(unit, member);
   await dropDemoSignIn(unit, member.email);
 
-  await eraseBookingsOf(unit, staff, userId, redact);
-  await anonymiseLogOf(unit, userId, redact);
-  await anonymiseLedgerOf(unit, userId, redact);
-  await eraseAvailabilityOf(unit, userId, redact);
-  await eraseChallengesOf(unit, userId, redact);
-  await eraseFromNews(unit, userId, redact);
+  await eraseBookingsOf(unit, staff, userId);
+  await anonymiseLogOf(unit, userId);
+  await anonymiseLedgerOf(unit, userId);
+  await eraseAvailabilityOf(unit, userId);
+  await eraseChallengesOf(unit, userId);
+  await eraseFromNews(unit, userId);
   await eraseTrainingOf(unit, userId);
   await eraseTheoryOf(unit, userId);
   await eraseDocumentsOf(unit, userId);
   await unassignTasksOf(unit, userId);
-  const introIds = await eraseIntrosOf(unit, contactsOf(member));
-
-  // Last, since the steps above send notices.
-  await eraseNotificationsOf(unit, userId);
+  for (const introId of await eraseIntrosOf(unit, contactsOf(member))) {
+    await eraseRepliesAbout(unit, introId);
+  }
+  // Last, since the steps above queue mail.
   await dropMailTo(unit, userId);
-  await eraseRepliesAbout(unit, userId, introIds, redact);
 }

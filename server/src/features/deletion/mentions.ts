@@ -2,7 +2,7 @@ import { DELETED_MEMBER } from '@flight-school/domain/deletion';
 import { searchKey } from '@flight-school/domain/fields';
 import type { User } from '@flight-school/domain/people';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import type { Redact } from '../../db/redactColumn';
+import type { Redact } from '../../db/freeText';
 import { normaliseContact } from '../people/contact';
 
 type Person = Pick<User, 'name' | 'email' | 'phone'>;
@@ -55,13 +55,15 @@ function phonePatterns(phone: string, country: string | null): string[] {
 }
 
 /** A first name or a surname alone is left, since it may be someone else's. */
-export function redactorFor(person: Person, country: string | null): Redact {
+export function redactorFor(people: Person[], country: string | null): Redact {
   const mention = new RegExp(
-    [
-      `(?<!${WORD}\\.?)${literally(person.email)}(?!\\.?${WORD})`,
-      ...namePatterns(person.name),
-      ...phonePatterns(person.phone ?? '', country),
-    ].join('|'),
+    people
+      .flatMap(person => [
+        `(?<!${WORD}\\.?)${literally(person.email)}(?!\\.?${WORD})`,
+        ...namePatterns(person.name),
+        ...phonePatterns(person.phone ?? '', country),
+      ])
+      .join('|'),
     'giu',
   );
   return text => {

@@ -9,6 +9,7 @@ import {
   pageOf,
   pageQuerySchema,
 } from '@flight-school/domain/fields';
+import { HOUR_MS } from '@flight-school/domain/time';
 import type { Api, Feature } from '../../http/api';
 import { repeatWhileServing } from '../../http/jobs';
 import type { Services } from '../../services';
@@ -20,8 +21,9 @@ import {
   requestDeletion,
 } from './requests';
 import { reviewRequest } from './review';
+import { sweepForLeavers } from './sweep';
 
-const RETRY_MS = 5000;
+const SWEEP_PAUSE_MS = 1000;
 
 function addMemberRoutes(api: Api, services: Services): void {
   const own = {
@@ -48,20 +50,19 @@ function addMemberRoutes(api: Api, services: Services): void {
   );
 }
 
-/** Gives a function that empties the database's log, now or as soon as it is free. */
-function keepLogClean(api: Api, { database }: Services): () => void {
-  // A crash may have come between a deletion and its cleaning.
-  let isClean = false;
-  const clean = (): void => {
-    isClean = database.emptyLog();
-  };
-  repeatWhileServing(api, RETRY_MS, async () => isClean || clean());
-  return clean;
+function keepSweeping(api: Api, services: Services): void {
+  // A crash may have come between a sweep and the emptying of the log.
+  let isLogClean = false;
+  repeatWhileServing(api, SWEEP_PAUSE_MS, async () => {
+    if ((await sweepForLeavers(services)) || !isLogClean) {
+      isLogClean = services.database.emptyLog();
+    }
+  });
+  // For smaller erasures, such as a guest's details.
+  repeatWhileServing(api, HOUR_MS, async () => (isLogClean = false));
 }
 
 function addStaffRoutes(api: Api, services: Services): void {
-  const cleanLog = keepLogClean(api, services);
-
   api.get(
     '/staff/deletions',
     {
@@ -100,7 +101,6 @@ function addStaffRoutes(api: Api, services: Services): void {
       await request.write(unit =>
         deleteAccount(unit, request.user, request.params.id),
       );
-      cleanLog();
       return { done: true } as const;
     },
   );
@@ -109,4 +109,5 @@ function addStaffRoutes(api: Api, services: Services): void {
 export const deletionRoutes: Feature = (api, services) => {
   addMemberRoutes(api, services);
   addStaffRoutes(api, services);
+  keepSweeping(api, services);
 };

@@ -1,12 +1,16 @@
 import { DELETED_MEMBER } from '@flight-school/domain/deletion';
-import { redactColumn, type Redact } from '../../db/redactColumn';
+import type { FreeText } from '../../db/freeText';
 import type { Unit } from '../../services';
+
+export const LOG_TEXT: FreeText[] = [
+  { table: 'logEntries', columns: ['remarks', 'aircraftText'] },
+  { table: 'logRevisions', columns: ['reason'] },
+];
 
 /** Flights in the school's aircraft stay, without their text. Private entries go. */
 export async function anonymiseLogOf(
   { db }: Unit,
   userId: string,
-  redact: Redact,
 ): Promise<void> {
   await db
     .deleteFrom('logEntries')
@@ -27,8 +31,4 @@ export async function anonymiseLogOf(
       db.selectFrom('logEntries').select('id').where('userId', '=', userId),
     )
     .execute();
-  for (const column of ['remarks', 'aircraftText'] as const) {
-    await redactColumn(db, { table: 'logEntries', column }, redact);
-  }
-  await redactColumn(db, { table: 'logRevisions', column: 'reason' }, redact);
 }

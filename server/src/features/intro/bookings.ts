@@ -82,5 +82,5 @@ export async function eraseIntro(unit: Unit, id: string): Promise<void> {
     throw wrongStatus('Only a cancelled or flown flight can be erased');
   }
   await unit.db.deleteFrom('introBookings').where('id', '=', id).execute();
-  await eraseRepliesAbout(unit, id, [], text => text);
+  await eraseRepliesAbout(unit, id);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import type { FreeText } from '../../db/freeText';
 import { newId } from '../../db/ids';
-import { redactColumn, type Redact } from '../../db/redactColumn';
 import type { Unit } from '../../services';
 
 /** Spelled as in the partial index `notifications_by_post`. */
@@ -44,15 +44,14 @@ export async function removePostNotices(
     .execute();
 }
 
-export function redactPostNotices({ db }: Unit, redact: Redact): Promise<void> {
-  return redactColumn(
-    db,
-    {
-      table: 'notifications',
-      column: 'detail',
-      keys: ['refId'],
-      where: IS_NEWS,
-    },
-    detail => JSON.stringify({ title: redact(JSON.parse(detail).title) }),
-  );
-}
+/** A post's title is the only free text in a notice. */
+export const NOTICE_TEXT: FreeText = {
+  table: 'notifications',
+  columns: ['detail'],
+  rewrite(json, redact) {
+    const detail: { title?: string } = JSON.parse(json);
+    return detail.title
+      ? JSON.stringify({ ...detail, title: redact(detail.title) })
+      : json;
+  },
+};

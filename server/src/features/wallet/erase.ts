@@ -1,11 +1,16 @@
-import { redactColumn, type Redact } from '../../db/redactColumn';
+import type { FreeText } from '../../db/freeText';
 import type { Unit } from '../../services';
+
+export const LEDGER_TEXT: FreeText = {
+  table: 'ledger',
+  columns: ['note'],
+  keys: ['userId', 'position'],
+};
 
 /** The one change that ledger rows ever get. It touches no minutes. */
 export async function anonymiseLedgerOf(
   { db }: Unit,
   userId: string,
-  redact: Redact,
 ): Promise<void> {
   await db
     .updateTable('ledger')
@@ -13,9 +18,4 @@ export async function anonymiseLedgerOf(
     .where('userId', '=', userId)
     .where('note', 'is not', null)
     .execute();
-  await redactColumn(
-    db,
-    { table: 'ledger', column: 'note', keys: ['userId', 'position'] },
-    redact,
-  );
 }
