@@ -75,7 +75,7 @@ async function attempt(
     : attemptInTurn(
         [
           group.filter(write => !failures.has(write)),
-          ...[...failures.keys()].map(write => [write]),
+          ...group.filter(write => failures.has(write)).map(write => [write]),
         ],
         within,
       );
