@@ -57,6 +57,12 @@ onBothEngines('importing members', open => {
     expect(await stored(school)).toEqual(IMPORTED);
   });
 
+  test('puts a name that was wrapped in its cell on one line', async () => {
+    const school = await open();
+    await load(school, csv(HEADER, '"Łucja\n\tŻółć",lucja@club.example,pilot'));
+    expect((await stored(school))[0][0]).toBe('Łucja Żółć');
+  });
+
   test('lists every bad row by its line, and saves none', async () => {
     const school = await open();
     const refusal = await load(
@@ -71,6 +77,7 @@ onBothEngines('importing members', open => {
         `Office,${school.staff.email},pilot,,`,
         'Split,split@club.example,student,,12,5',
         'Unsure,unsure@club.example,student,,1.250',
+        'Rounded,rounded@club.example,student,4.86E+10,',
       ),
     ).catch(error => error.message);
     expect(refusal.split('\n')).toEqual([
@@ -82,6 +89,7 @@ onBothEngines('importing members', open => {
       'Line 8: The school needs at least one staff account',
       expect.stringMatching(/^Line 9: There are more cells than headers/),
       expect.stringMatching(/^Line 10: hours "1.250" could be a fraction or/),
+      expect.stringMatching(/^Line 11: phone "4.86E\+10" has lost digits/),
       expect.stringMatching(/^Nothing was imported/),
     ]);
     expect(await stored(school)).toEqual([]);

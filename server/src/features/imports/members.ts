@@ -14,12 +14,16 @@ import { listPackages } from '../wallet/funds';
 import { addPackage } from '../wallet/packages';
 import { effectOn } from './effect';
 import type { ImportKind, Numbered, Report } from './importFile';
-import { hoursCell } from './values';
+import { hoursCell, lineCell } from './values';
 
 const schema = z.object({
-  ...newUserSchema.pick({ name: true, email: true }).shape,
+  name: lineCell(newUserSchema.shape.name),
+  email: newUserSchema.shape.email,
   role: z.string().toLowerCase().pipe(roleSchema),
-  phone: newUserSchema.shape.phone,
+  phone: newUserSchema.shape.phone.refine(
+    phone => !/^[\d.,]+E\+\d+$/i.test(phone ?? ''),
+    'has lost digits to a number format. Format the column as text and type it again',
+  ),
   hours: hoursCell.pipe(z.number().max(MAX_PACKAGE_MIN)).default(0),
 });
 type MemberRow = Numbered<z.infer<typeof schema>>;

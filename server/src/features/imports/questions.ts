@@ -4,12 +4,13 @@ import { saveQuestions, stemOf } from '../theory/saveQuestions';
 import { effectOn } from './effect';
 import type { ImportKind } from './importFile';
 import { firstSpellings } from './labels';
+import { lineCell } from './values';
 
 const { subject, text, options, explanation } = newQuestionSchema.shape;
 const [option] = options.def.items;
 
 const schema = z.object({
-  subject,
+  subject: lineCell(subject),
   question: text,
   a: option,
   b: option,

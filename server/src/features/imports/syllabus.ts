@@ -7,11 +7,15 @@ import { listExercises, saveExercises } from '../training/exercises';
 import { effectOn } from './effect';
 import type { ImportKind } from './importFile';
 import { firstSpellings } from './labels';
-import { minutesCell, yesNoCell } from './values';
+import { lineCell, minutesCell, yesNoCell } from './values';
+
+const { shape } = newExerciseSchema;
 
 const schema = z.object({
-  ...newExerciseSchema.pick({ phase: true, code: true, title: true }).shape,
-  minutes: minutesCell.pipe(newExerciseSchema.shape.requiredMinutes),
+  phase: lineCell(shape.phase),
+  code: lineCell(shape.code),
+  title: lineCell(shape.title),
+  minutes: minutesCell.pipe(shape.requiredMinutes),
   milestone: yesNoCell.default(false),
 });
 

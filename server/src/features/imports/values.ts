@@ -38,6 +38,13 @@ export const minutesCell = duration(1, 'minutes as 90 or 1:30').refine(
   'is not a whole number of minutes',
 );
 
+/** A name or label, which a narrow column may have wrapped. */
+export const lineCell = (schema: z.ZodString): z.ZodType<string, string> =>
+  z
+    .string()
+    .overwrite(text => text.replace(/\s*[\n\t]\s*/g, ' '))
+    .pipe(schema);
+
 export const yesNoCell = z.stringbool({
   truthy: ['yes', 'y', 'true', '1', 'x', 'tak', 'prawda'],
   falsy: ['no', 'n', 'false', '0', '-', 'nie', 'fałsz'],
