@@ -150,13 +150,23 @@ export const findFlightDateProblem = (
 export const keepsPrivateEntries = ({ role }: Actor): boolean =>
   role === 'pilot' || role === 'instructor';
 
+interface Filing {
+  userId: string;
+  filedById: string;
+}
+
+/** Having filed another member's flight counts only while one is still an instructor. */
+export const actsAsFiler = (actor: Actor, entry: Filing): boolean =>
+  actor.id === entry.filedById &&
+  (actor.role === 'instructor' || actor.id === entry.userId);
+
 export const mayCorrectEntry = (
   actor: Actor,
-  entry: { filedById: string; filedAt: number },
+  entry: Filing & { filedAt: number },
   now: number,
 ): boolean =>
   actor.role === 'staff' ||
-  (actor.id === entry.filedById && now - entry.filedAt <= AMEND_WINDOW_MS);
+  (actsAsFiler(actor, entry) && now - entry.filedAt <= AMEND_WINDOW_MS);
 
 /** Nobody but staff hands minutes back to themselves. */
 export const mayLowerDebit = (actor: Actor, ownerId: string): boolean =>

@@ -109,6 +109,19 @@ onBothEngines('the flight log', openSchool => {
     expect((await instructor.ok.get(`/log/${id}`)).ownStudent).toBe(false);
   });
 
+  test("a filer who no longer teaches can neither read nor correct another's entry", async () => {
+    const { school, instructor, file, balance } = await openLessons(openSchool);
+    const { id } = await file();
+    await school.staff.ok.patch(`/staff/users/${instructor.id}`, {
+      role: 'pilot',
+    });
+    expect((await instructor.get(`/log/${id}`)).status).toBe(403);
+    expect(
+      (await instructor.post(`/log/${id}/void`, { reason: 'A favour' })).status,
+    ).toBe(403);
+    expect(await balance()).toBe(550);
+  });
+
   test('a private entry is added, changed and deleted without touching the wallet', async () => {
     const school = await openSchool();
     const pilot = await school.addPerson('pilot', { minutes: 100 });

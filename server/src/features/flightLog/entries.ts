@@ -1,5 +1,9 @@
 import type { Page, PageQuery } from '@flight-school/domain/fields';
-import type { LogEntry, LogEntryDetail } from '@flight-school/domain/flightLog';
+import {
+  actsAsFiler,
+  type LogEntry,
+  type LogEntryDetail,
+} from '@flight-school/domain/flightLog';
 import type { Actor } from '@flight-school/domain/people';
 import { toIso, toIsoOrNull } from '@flight-school/domain/time';
 import type { SelectQueryBuilder } from 'kysely';
@@ -71,7 +75,7 @@ export async function readEntryDetail(
   id: string,
 ): Promise<LogEntryDetail> {
   const row = await getEntryRow(view, actor, id);
-  if (row.filedById !== actor.id) {
+  if (!actsAsFiler(actor, row)) {
     await requireRightToActFor(view, actor, row.userId);
   }
   const revisions = await view.db

@@ -20,9 +20,9 @@ export function SchoolActions({ entry }: { entry: LogEntry }): ReactElement {
   const user = useUser();
   const now = useNow();
   const navigation = useAppNavigation();
-  const { id, bookingId, filedById } = entry;
+  const { id, bookingId } = entry;
   const filedAt = Date.parse(entry.filedAt);
-  const corrections = mayCorrectEntry(user, { filedById, filedAt }, now) ? (
+  const corrections = mayCorrectEntry(user, { ...entry, filedAt }, now) ? (
     <Row gap="s">
       <Button
         grow
