@@ -39,6 +39,14 @@ onBothEngines('news', openSchool => {
     expect((await pilot.post(comments, { body: 'Late' })).status).toBe(404);
   });
 
+  test('a corrected title is corrected in the inbox too', async () => {
+    const { staff, pilot, id } = await openWithPost();
+    await staff.ok.put(`/staff/posts/${id}`, { title: 'Mended', body: 'Text' });
+    expect((await pilot.ok.get('/notifications')).items).toMatchObject([
+      { refId: id, detail: { title: 'Mended' } },
+    ]);
+  });
+
   test('authors edit and delete their comments, and staff only delete', async () => {
     const { staff, student, pilot, comments } = await openWithPost();
     const write = async () =>

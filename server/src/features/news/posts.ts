@@ -10,6 +10,7 @@ import {
   markPostRead,
   notifyAllOfPost,
   removePostNotices,
+  retitlePostNotices,
 } from '../notifications/postNotices';
 import { toIsoTimes, type PostRow } from './tables';
 
@@ -112,6 +113,7 @@ export async function editPost(
     .set({ ...input, editedAt: unit.now })
     .where('id', '=', id)
     .execute();
+  await retitlePostNotices(unit, id, input.title);
   return getPost(unit, editorId, id);
 }
 

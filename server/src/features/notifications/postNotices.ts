@@ -33,6 +33,21 @@ export async function markPostRead(
     .execute();
 }
 
+export async function retitlePostNotices(
+  { db }: Unit,
+  postId: string,
+  title: string,
+): Promise<void> {
+  const detail = JSON.stringify({ title });
+  await db
+    .updateTable('notifications')
+    .set({ detail })
+    .where(IS_NEWS)
+    .where('refId', '=', postId)
+    .where('detail', '!=', detail)
+    .execute();
+}
+
 export async function removePostNotices(
   { db }: Unit,
   postId: string,
