@@ -45,6 +45,7 @@ export const emailSchema = z
   .max(254)
   .check(z.email());
 export const doneSchema = z.object({ done: z.literal(true) });
+export const DONE = { done: true } as const;
 
 export const pageQuerySchema = z.object({
   cursor: freeText(600).optional(),

@@ -2,6 +2,15 @@ import { OperatorError } from '../operatorError';
 import type { Database } from './database';
 import { MIGRATIONS } from './migrations';
 
+export function requireKnownMigrations(applied: string[]): void {
+  const unknown = applied.find(name => !(name in MIGRATIONS));
+  if (unknown) {
+    throw new OperatorError(
+      `This data comes from a newer release (it has the migration ${unknown}). Upgrade flight-school.`,
+    );
+  }
+}
+
 /** Applies what is missing, all or nothing. */
 export function migrate(database: Database): Promise<void> {
   return database.write(async db => {
@@ -12,13 +21,7 @@ export function migrate(database: Database): Promise<void> {
       .execute();
     const rows = await db.selectFrom('migrations').select('name').execute();
     const applied = rows.map(row => row.name);
-
-    const unknown = applied.find(name => !(name in MIGRATIONS));
-    if (unknown) {
-      throw new OperatorError(
-        `This database belongs to a newer release (it has the migration ${unknown}). Upgrade flight-school to open it.`,
-      );
-    }
+    requireKnownMigrations(applied);
     for (const [name, migration] of Object.entries(MIGRATIONS)) {
       if (!applied.includes(name)) {
         await migration(db, database.engine);

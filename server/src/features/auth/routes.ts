@@ -5,7 +5,7 @@ import {
   sessionSchema,
   signInSchema,
 } from '@flight-school/domain/auth';
-import { doneSchema, idParamsSchema } from '@flight-school/domain/fields';
+import { DONE, doneSchema, idParamsSchema } from '@flight-school/domain/fields';
 import { userSchema } from '@flight-school/domain/people';
 import { DAY_MS, HOUR_MS } from '@flight-school/domain/time';
 import { tokenOf } from '../../http/access';
@@ -50,7 +50,7 @@ export const authRoutes: Feature = (api, services) => {
     },
     async ({ body }) => {
       await services.write(unit => mailCode(unit, body.email));
-      return { done: true as const };
+      return DONE;
     },
   );
 
@@ -79,7 +79,7 @@ export const authRoutes: Feature = (api, services) => {
     },
     async request => {
       await services.write(unit => endSession(unit, tokenOf(request)));
-      return { done: true as const };
+      return DONE;
     },
   );
 

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { EngineName } from '../../db/engine';
+import { requireKnownMigrations } from '../../db/migrate';
 import { MIGRATIONS } from '../../db/migrations';
 import { openSqlite } from '../../db/sqlite';
 import type { Db } from '../../db/tables';
-import { OperatorError } from '../../operatorError';
 
 export interface TableLayout {
   name: string;
@@ -52,12 +52,7 @@ async function describe(db: Db, name: string): Promise<TableLayout> {
 export async function layoutAfter(
   migrations: string[],
 ): Promise<TableLayout[]> {
-  const unknown = migrations.find(name => !(name in MIGRATIONS));
-  if (unknown) {
-    throw new OperatorError(
-      `This data comes from a newer release (it has the migration ${unknown}). Upgrade flight-school.`,
-    );
-  }
+  requireKnownMigrations(migrations);
   const scratch = openSqlite(':memory:');
   try {
     const { db } = await scratch.beginWrite();

@@ -4,6 +4,7 @@ import {
   ownDeletionSchema,
 } from '@flight-school/domain/deletion';
 import {
+  DONE,
   doneSchema,
   idParamsSchema,
   pageOf,
@@ -101,7 +102,7 @@ function addStaffRoutes(api: Api, services: Services): void {
       await request.write(unit =>
         deleteAccount(unit, request.user, request.params.id),
       );
-      return { done: true } as const;
+      return DONE;
     },
   );
 }

@@ -9,7 +9,7 @@ import {
   memberPageQuerySchema,
   pageOf,
 } from '@flight-school/domain/fields';
-import type { Api, Feature } from '../../http/api';
+import type { Feature } from '../../http/api';
 import {
   addDocument,
   deleteDocument,
@@ -116,6 +116,5 @@ export const documentsRoutes: Feature = async (api, services) => {
       ),
   );
 
-  // A scope of their own, so that no other route accepts an upload.
-  await api.register(async (scope: Api) => documentFileRoutes(scope, services));
+  await documentFileRoutes(api, services);
 };

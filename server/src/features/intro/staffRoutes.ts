@@ -1,4 +1,5 @@
 import {
+  DONE,
   doneSchema,
   idParamsSchema,
   pageOf,
@@ -87,7 +88,7 @@ export const staffIntroRoutes: Feature = (api, services) => {
     request =>
       request.write(async unit => {
         await eraseIntro(unit, request.params.id);
-        return { done: true as const };
+        return DONE;
       }),
   );
 

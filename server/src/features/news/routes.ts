@@ -1,4 +1,5 @@
 import {
+  DONE,
   doneSchema,
   idParamsSchema,
   pageOf,
@@ -26,8 +27,6 @@ import {
   noteRead,
   publishPost,
 } from './posts';
-
-const DONE = { done: true } as const;
 
 export const newsRoutes: Feature = (api, services) => {
   api.get(

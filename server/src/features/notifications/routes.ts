@@ -1,4 +1,5 @@
 import {
+  DONE,
   doneSchema,
   idParamsSchema,
   pageOf,
@@ -61,7 +62,7 @@ export const notificationsRoutes: Feature = (api, services) => {
     },
     async request => {
       await request.write(unit => markAllRead(unit, request.user.id));
-      return { done: true as const };
+      return DONE;
     },
   );
 
