@@ -1,7 +1,8 @@
-import { expect, PASSWORD, test } from './support';
+import { expect, goOffline, PASSWORD, test } from './support';
 import { addLessonCast, button, MORNING } from './support/booking';
 import { saveForm } from './support/crm';
 import { signIn } from './support/screens';
+import { expectStored } from './support/storage';
 
 test.use({ schoolOptions: { now: MORNING } });
 
@@ -64,4 +65,37 @@ test.describe('a session that ends during an edit', () => {
     await button(page, 'Edit').click();
     await expect(page.getByLabel('Full name')).toHaveValue('Jan Kos');
   });
+});
+
+test('two tabs of one browser keep their members apart', async ({
+  school,
+  openApp,
+}) => {
+  const student = await school.addPerson('student', { name: 'Sam Low' });
+  const pilot = await school.addPerson('pilot', { name: 'Pat High' });
+  await pilot.ok.post('/documents', {
+    type: 'medical',
+    number: 'MED-OF-PAT',
+    issuedOn: school.day(-9),
+  });
+  const first = await openApp(student, 'settings');
+  await expectStored(first, 'Sam Low', '/documents');
+  const second = await first.context().newPage();
+  await second.goto('');
+  await signIn(second, pilot.email, PASSWORD);
+  await expectStored(second, 'MED-OF-PAT');
+
+  await first.route(
+    url => url.pathname === '/documents',
+    route => route.abort(),
+  );
+  await first.goto('documents');
+  await expect(button(first, 'Try again')).toBeVisible();
+  await expect(first.getByText('MED-OF-PAT')).toHaveCount(0);
+
+  await second.reload();
+  await expect(second.getByText('Hello, Pat')).toBeVisible();
+  await goOffline(first);
+  await first.goto('settings');
+  await expect(button(first, 'Sign in')).toBeVisible();
 });

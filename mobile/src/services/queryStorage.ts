@@ -5,28 +5,44 @@ import {
 } from '@tanstack/query-persist-client-core';
 import type { InfiniteData } from '@tanstack/react-query';
 import { keysUnder, MAX_VALUE_BYTES, storage } from '../platform/storage';
+import { useSession } from '../store/session';
 
 const PREFIX = 'cache';
 const KEPT_PER_SUBJECT = 40;
 const KEPT_PAGES = 4;
 
 /** A restored list is read again page by page, so a long scroll must not stay for ever. */
-function serialize(query: PersistedQuery): string {
+function shortened(query: PersistedQuery): PersistedQuery {
   if (query.queryKey.at(-1) !== 'pages') {
-    return JSON.stringify(query);
+    return query;
   }
   const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
   const data = {
     pages: pages.slice(0, KEPT_PAGES),
     pageParams: pageParams.slice(0, KEPT_PAGES),
   };
-  return JSON.stringify({ ...query, state: { ...query.state, data } });
+  return { ...query, state: { ...query.state, data } };
+}
+
+const readerOf = ({ queryKey }: PersistedQuery): string | undefined =>
+  queryKey[0] === '/school' ? undefined : useSession.getState().user?.id;
+
+const serialize = (query: PersistedQuery): string =>
+  JSON.stringify({ ...shortened(query), readerId: readerOf(query) });
+
+/** Another browser tab may have stored the reply for another member. */
+function deserialize(json: string): PersistedQuery {
+  const query: PersistedQuery & { readerId?: string } = JSON.parse(json);
+  const readerId = readerOf(query);
+  const isForeign = readerId && query.readerId && query.readerId !== readerId;
+  return isForeign ? { ...query, buster: 'foreign' } : query;
 }
 
 export const persister = experimental_createQueryPersister({
   prefix: PREFIX,
   maxAge: Infinity,
   serialize,
+  deserialize,
   refetchOnRestore: 'always',
   storage: {
     getItem: key => storage.getItem(key),

@@ -1,5 +1,6 @@
 import type { Session } from '@flight-school/domain/auth';
 import { userSchema, type User } from '@flight-school/domain/people';
+import { z } from 'zod';
 import { secureStore } from '../../platform/secureStore';
 import { storage } from '../../platform/storage';
 import { usePreferences } from '../../store/preferences';
@@ -11,14 +12,21 @@ import { readProfile } from './accountService';
 /** The member whose data this device has cached. */
 const MEMBER_KEY = 'session/member';
 
+const storedMemberSchema = userSchema.extend({ signIn: z.string().optional() });
+
+/** Browser tabs share storage but not tokens. This tells sign-ins apart without giving one away. */
+const markOf = (token: string | null): string | undefined => token?.slice(-4);
+
 export type Cleanup = (userId: string) => Promise<void> | void;
 
 let cleanups: Cleanup[] = [];
 let closing: Promise<unknown> = Promise.resolve();
 
-async function storedMember(): Promise<User | null> {
+async function storedMember(): Promise<
+  z.infer<typeof storedMemberSchema> | undefined
+> {
   const stored = await storage.getItem(MEMBER_KEY);
-  return userSchema.safeParse(JSON.parse(stored ?? 'null')).data ?? null;
+  return storedMemberSchema.safeParse(JSON.parse(stored ?? 'null')).data;
 }
 
 async function forgetMember(userId: string): Promise<void> {
@@ -27,9 +35,15 @@ async function forgetMember(userId: string): Promise<void> {
   await storage.removeItem(MEMBER_KEY);
 }
 
-export async function rememberUser(user: User): Promise<void> {
+export async function rememberUser(
+  user: User,
+  token = useSession.getState().token,
+): Promise<void> {
   useSession.setState({ user });
-  await storage.setItem(MEMBER_KEY, JSON.stringify(user));
+  await storage.setItem(
+    MEMBER_KEY,
+    JSON.stringify({ ...user, signIn: markOf(token) }),
+  );
 }
 
 /** Ends the session on this device alone. */
@@ -53,7 +67,7 @@ export async function openSession(
     await forgetMember(previous.id);
   }
   await secureStore.write(token);
-  await rememberUser(user);
+  await rememberUser(user, token);
   useSession.setState({
     status: 'signedIn',
     token,
@@ -76,7 +90,8 @@ export async function resumeSession(): Promise<void> {
       secureStore.read(),
     ]);
     useSession.setState({ token });
-    const user = token ? (stored ?? (await send(readProfile()))) : null;
+    const isOwn = !stored?.signIn || stored.signIn === markOf(token);
+    const user = token && ((isOwn && stored) || (await send(readProfile())));
     if (user) {
       await rememberUser(user);
     }
