@@ -203,6 +203,21 @@ onBothEngines('the sync API', open => {
       [jan.id, lost.id, fresh].sort(),
     );
   });
+
+  test('a record with an address and a number is found by either', async () => {
+    const rig = await openRig(open);
+    const contact = 'Jan_Kot@mail.example, +48 600 100 200';
+    rig.crm.add('lead', aLead({ contact }));
+    rig.crm.add('lead', aLead({ contact: 'jan-kot@mail.example, 700100200' }));
+    await rig.poll();
+    const view = await rig.school.services.view();
+
+    for (const sought of ['jan_kot@mail.example', '600-100-200']) {
+      expect(await findRecordsByContact(view, [sought])).toMatchObject([
+        { contact },
+      ]);
+    }
+  });
 });
 
 test('the demo has every entity in its stand-in, and can show an error and a conflict', async () => {

@@ -13,6 +13,12 @@ import { SHOWN_COLUMNS, toRecord } from './records/rows';
 export type ContactRecord =
   ({ entity: 'client' } & Client) | ({ entity: 'lead' } & Lead);
 
+/** A CRM's record may hold an address and a number in one contact, and its hint is then all that text. */
+function patternFor(contact: string): string {
+  const hint = contactHint(contact);
+  return `%${contact.includes('@') ? hint : [...hint].join('%')}%`;
+}
+
 /** The clients and leads with one of these contacts, however it is spelled; last changed first. */
 export async function findRecordsByContact(
   { db, school }: View,
@@ -27,12 +33,21 @@ export async function findRecordsByContact(
   const rows = await db
     .selectFrom('crmRecords')
     .select(SHOWN_COLUMNS)
-    .where('contactHint', 'in', wanted.map(contactHint))
+    .where('contactHint', 'is not', null)
+    .where(is =>
+      is.or(
+        wanted.map(contact => is('contactHint', 'like', patternFor(contact))),
+      ),
+    )
     .orderBy('seq', 'desc')
     .execute();
   return rows
     .map(row => ({ entity: row.entity, ...toRecord(row, '') }) as ContactRecord)
-    .filter(({ contact }) => wanted.includes(normalise(contact) ?? ''));
+    .filter(({ contact }) =>
+      contact
+        .split(',')
+        .some(part => wanted.includes(normalise(part.trim()) ?? '')),
+    );
 }
 
 /** The id of the open lead with this contact, left as it is, or of a new one. */
