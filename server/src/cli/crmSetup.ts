@@ -21,9 +21,23 @@ const print = ({ level, topic, text }: Finding): void =>
 const printGuard = (level: Finding['level'], text: string): void =>
   print({ topic: 'Guard', level, text });
 
-/** Asks as the sync user, so that a yes means the server will find it too. */
-const isGuarded = async (client: OdooClient): Promise<boolean> =>
-  (await findGuards(client, WRITTEN_MODELS)).size === WRITTEN_MODELS.length;
+/** Asks as the sync user, so that the server will find the same. */
+async function guardState(
+  client: OdooClient,
+): Promise<'missing' | 'outdated' | 'current'> {
+  const guards = [...(await findGuards(client, WRITTEN_MODELS)).values()];
+  if (guards.length < WRITTEN_MODELS.length) {
+    return 'missing';
+  }
+  return guards.every(guard => guard.keepsReceipts) ? 'current' : 'outdated';
+}
+
+const GUARD_WARNINGS = {
+  missing:
+    'Not installed. The sync works without it, but can overwrite an edit made in Odoo at the same moment.',
+  outdated:
+    'From an earlier release. It works, but keeps no receipts, so a write whose reply is lost can be made twice.',
+};
 
 async function signInAdministrator(access: OdooAccess): Promise<OdooClient> {
   const apiKey = await readSecret(
@@ -50,17 +64,15 @@ async function setUpGuard(
   client: OdooClient,
   access: OdooAccess,
 ): Promise<void> {
-  if (!(await isGuarded(client))) {
-    printGuard(
-      'warning',
-      'Not installed. The sync works without it, but can overwrite an edit made in Odoo at the same moment.',
-    );
+  const state = await guardState(client);
+  if (state !== 'current') {
+    printGuard('warning', GUARD_WARNINGS[state]);
   } else if (!process.env[ADMIN_KEY]) {
     printGuard('ok', 'Installed already.');
     return;
   }
   await installGuards(await signInAdministrator(access), WRITTEN_MODELS);
-  if (!(await isGuarded(client))) {
+  if ((await guardState(client)) !== 'current') {
     throw new OperatorError(
       'The sync user cannot see the guard. In Odoo, delete the server actions named "Flight school guard", then run this again.',
     );

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { DAY_MS } from '@flight-school/domain/time';
 import { expect, test } from 'vitest';
 import { restartFeed } from '../../src/features/crm/state';
@@ -73,6 +74,27 @@ onBothEngines('accounts and absences', open => {
     expect(phone.all('client')).toHaveLength(1);
   });
 
+  test('24: a comparison is refused if the sign-in ends while its request arrives', async () => {
+    const { rig, crm, phone } = await openWithLead(open);
+    crm.add('lead', aLead());
+    const arrival = gate();
+    async function* slowBody() {
+      await arrival.pass();
+      yield '{}';
+    }
+    const reply = phone.person.post(
+      '/staff/crm/refresh',
+      Readable.from(slowBody()),
+      { 'content-type': 'application/json', 'content-length': '2' },
+    );
+    await arrival.reached;
+    await phone.person.ok.post('/auth/sign-out');
+    arrival.open();
+
+    expect((await reply).status).toBe(401);
+    expect(await rig.records('lead')).toHaveLength(1);
+  });
+
   test('25: a phone returns after weeks, reloads, and keeps its queue', async () => {
     const { rig, crm, phone, id, inCrm } = await openWithLead(open);
     const gone = crm.add('lead', aLead({ name: 'Gone' }));
@@ -121,6 +143,15 @@ onBothEngines('accounts and absences', open => {
     await phone.sync();
     await phone.restart();
     expect(phone.all('lead')).toEqual([]);
+  });
+
+  test('a copy that another browser tab emptied is whole again after a reload', async () => {
+    const { phone } = await openWithLead(open);
+    phone.disk.clear();
+    await phone.sync();
+    await phone.restart();
+    await phone.sync();
+    expect(phone.all('lead')).toHaveLength(1);
   });
 
   test('a damaged copy of the records is loaded afresh', async () => {

@@ -13,6 +13,7 @@ describe('the stand-in CRM', () => {
     crm.pageSize = 5;
     return {
       crm,
+      keepsReceipts: true,
       userEmails,
       person: {
         addClient: async name => crm.add('client', { name, contact: '' }),

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { CrmRefusal } from '../../src/features/crm/connector';
 import { LEASE_MS } from '../../src/features/crm/outbox/claim';
 import { onBothEngines } from '../support/engines';
 import { noConnection } from './phone';
@@ -100,20 +101,75 @@ onBothEngines('lost replies and crashes', open => {
     expect(rig.crm.all('lead')).toMatchObject([{ name: 'Aleksandra' }]);
   });
 
-  test('5: the reply to an update is lost', async () => {
-    const { crm, phone, id, writes } = await openWithLead(open);
-    crm.mishaps.once(['update'], loseReply);
-    await phone.edit('lead', id, { status: 'contacted' });
-    await phone.sync();
-    await phone.app.retry(id);
-    await phone.sync();
+  test.each([true, false])(
+    '5: the reply to an update is lost (receipts: %s)',
+    async keepsReceipts => {
+      const { crm, phone, id, writes } = await openWithLead(open);
+      crm.keepsReceipts = keepsReceipts;
+      crm.mishaps.once(['update'], loseReply);
+      await phone.edit('lead', id, { status: 'contacted' });
+      await phone.sync();
+      await phone.app.retry(id);
+      await phone.sync();
 
-    expect(writes).toHaveLength(1);
-    expect(phone.app.notices).toEqual([]);
-    expect(phone.record('lead', id)).toMatchObject({
-      status: 'contacted',
-      syncState: 'synced',
+      expect(writes).toHaveLength(1);
+      expect(phone.app.notices).toEqual([]);
+      expect(phone.record('lead', id)).toMatchObject({
+        status: 'contacted',
+        syncState: 'synced',
+      });
+    },
+  );
+
+  test.each(['Jan', 'Johann'])(
+    '5: the CRM changes that update to %s before our retry',
+    async name => {
+      const { rig, crm, phone, id, crmId, writes } = await openWithLead(open);
+      crm.mishaps.once(['update'], loseReply);
+      await phone.edit('lead', id, { name: 'Janek' });
+      await phone.sync();
+      crm.edit(crmId, { name });
+      await rig.wait(2000);
+      await phone.sync();
+
+      expect(writes).toHaveLength(1);
+      expect(phone.record('lead', id)).toMatchObject({
+        name,
+        syncState: 'synced',
+      });
+      expect(phone.app.notices).toEqual([]);
+    },
+  );
+
+  test('5: an update that timed out arrives after its retry and our next edit', async () => {
+    const { rig, crm, id, inCrm } = await openWithLead(open);
+    let finishFirst;
+    crm.mishaps.once(['update'], perform => {
+      finishFirst = perform;
+      down();
     });
+    const edit = updating('lead', id, { status: 'new' }, { status: 'won' });
+    await rig.send(edit);
+    await rig.send(edit, updating('lead', id, edit.changes, edit.base));
+
+    finishFirst();
+    expect(inCrm().status).toBe('new');
+  });
+
+  test('5: a correction does not overwrite the undoing of the update that it corrects', async () => {
+    const { rig, crm, id, crmId, inCrm } = await openWithLead(open);
+    crm.mishaps.once(['update'], loseReply);
+    crm.mishaps.once(['update'], () => {
+      throw new CrmRefusal('forbidden', 'No rights');
+    });
+    const edit = updating('lead', id, { name: 'Jan' }, { name: 'Janek' });
+    await rig.send(edit);
+    await rig.send(edit);
+    crm.edit(crmId, { name: 'Jan' });
+
+    const next = updating('lead', id, edit.changes, { name: 'Jaś' });
+    expect(await rig.send(next)).toMatchObject([{ status: 'conflict' }]);
+    expect(inCrm().name).toBe('Jan');
   });
 
   test('6: the server dies between the CRM write and its own commit', async () => {

@@ -276,20 +276,24 @@ onBothEngines('order and conflicts', open => {
     expect(phone.app.notices).toEqual([]);
   });
 
-  test('16: a reformatted number is ours even when the reply was lost', async () => {
-    const { rig, crm, id } = await openWithLead(open);
-    crm.clean = tidy;
-    crm.mishaps.once(['update'], loseReply);
-    const contact = '600-100-200';
-    const edit = updating('lead', id, { contact: '' }, { contact });
-    await rig.send(edit);
-    const next = updating('lead', id, { contact }, { contact: '600100201' });
+  test.each([true, false])(
+    '16: a reformatted number is ours even when the reply was lost (receipts: %s)',
+    async keepsReceipts => {
+      const { rig, crm, id } = await openWithLead(open);
+      crm.keepsReceipts = keepsReceipts;
+      crm.clean = tidy;
+      crm.mishaps.once(['update'], loseReply);
+      const contact = '600-100-200';
+      const edit = updating('lead', id, { contact: '' }, { contact });
+      await rig.send(edit);
+      const next = updating('lead', id, { contact }, { contact: '600100201' });
 
-    expect(await rig.send(edit, next)).toMatchObject([
-      { status: 'synced' },
-      { status: 'synced', record: { contact: '+48 600100201' } },
-    ]);
-  });
+      expect(await rig.send(edit, next)).toMatchObject([
+        { status: 'synced' },
+        { status: 'synced', record: { contact: '+48 600100201' } },
+      ]);
+    },
+  );
 
   test("a colleague's edit queues behind one that met a fault", async () => {
     const { rig, crm, phone, id, writes } = await openWithLead(open);

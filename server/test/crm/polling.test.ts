@@ -44,6 +44,7 @@ onBothEngines('reading the CRM', open => {
 
   test('15: an update that a poll has seen is not repeated after the CRM undoes it', async () => {
     const { rig, crm, id, crmId, writes } = await openWithLead(open);
+    crm.keepsReceipts = false;
     crm.mishaps.once(['update'], loseReply);
     const edit = updating('lead', id, { status: 'new' }, { status: 'won' });
     await rig.send(edit);

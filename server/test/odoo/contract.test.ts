@@ -24,6 +24,7 @@ describe.skipIf(!ODOO_URL).each([
     const [ada, ben] = [await desk.addUser('Ada'), await desk.addUser('Ben')];
     return {
       crm,
+      keepsReceipts: guarded,
       userEmails: [ada.email, ben.email],
       person: {
         addClient: async name => `${await desk.add('res.partner', { name })}`,

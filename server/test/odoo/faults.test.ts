@@ -6,7 +6,7 @@ import {
   CrmRefusal,
   type CrmConnector,
 } from '../../src/features/crm/connector';
-import { listAll } from '../crm/contract';
+import { listAll } from '../crm/contract/listAll';
 import { aLead } from '../crm/rig';
 import { connect, created } from './support/connect';
 import { desk, ODOO_API_KEY, ODOO_URL, setGuard, unique } from './support/desk';
@@ -195,6 +195,7 @@ describe.skipIf(!ODOO_URL)('the Odoo connector in trouble', () => {
   });
 
   it('never creates while it cannot tell whether it already has', async () => {
+    await setGuard(false);
     proxy.next(/check_object_reference/, exchange =>
       exchange.reply(500, 'Oops'),
     );

@@ -167,6 +167,8 @@ describe.skipIf(!ODOO_URL)('the write guard', () => {
     ]);
     const key = await desk.issueKey((await desk.addUser('No sales rights')).id);
     const order = {
+      keys: [],
+      id: Number(crmId),
       seen: { id: Number(crmId) },
       specification: {},
       columns: { name: 'Mine' },
@@ -174,7 +176,7 @@ describe.skipIf(!ODOO_URL)('the write guard', () => {
     await expect(
       odoo(
         'ir.actions.server/run',
-        { ids: [guard.id], context: { flight_school_write: order } },
+        { ids: [guard.id], context: { flight_school_orders: [order] } },
         key,
       ),
     ).rejects.toThrow(/not allowed/);

@@ -1,6 +1,6 @@
 import type { Entity } from '@flight-school/domain/crmRecords';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { allIds, listAll } from '../crm/contract';
+import { allIds, listAll } from '../crm/contract/listAll';
 import { aLead } from '../crm/rig';
 import { aTask, connect, created } from './support/connect';
 import {

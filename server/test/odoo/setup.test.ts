@@ -10,6 +10,7 @@ import {
   setGuard,
   syncUserId,
 } from './support/desk';
+import { installFirstGuard } from './support/firstGuard';
 import { startProxy, type OdooProxy } from './support/proxy';
 
 async function setUp(env: Record<string, string> = {}) {
@@ -61,6 +62,15 @@ describe.skipIf(!ODOO_URL)('flight-school crm setup', () => {
     });
     expect((await setUp({ ODOO_ADMIN_KEY })).code).toBe(0);
     expect(await installedGuards()).toEqual(guards);
+  });
+
+  it('renews the guard of an earlier release', async () => {
+    await installFirstGuard();
+    expect(await setUp()).toEqual(
+      failure(/earlier release[^]*Set ODOO_ADMIN_KEY/),
+    );
+    expect((await setUp({ ODOO_ADMIN_KEY })).code).toBe(0);
+    expect((await setUp()).output).toContain('Installed already');
   });
 
   it.each<[string, Record<string, string>, RegExp]>([

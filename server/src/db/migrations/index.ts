@@ -14,6 +14,7 @@ import challenges from './014-challenges';
 import news from './015-news';
 import deletion from './016-deletion';
 import guestMail from './020-guest-mail';
+import crmKeys from './021-crm-keys';
 import leavers from './022-leavers';
 import type { Migration } from './migration';
 
@@ -35,5 +36,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '015-news': news,
   '016-deletion': deletion,
   '020-guest-mail': guestMail,
+  '021-crm-keys': crmKeys,
   '022-leavers': leavers,
 };

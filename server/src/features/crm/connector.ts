@@ -71,6 +71,8 @@ export type WriteResult<E extends Entity = Entity> =
   | (CrmRecord<E> & {
       /** Whether this very call wrote. Either way, `values` is what the CRM now holds. */
       written: boolean;
+      /** An earlier call made this update, whatever has become of its values since. */
+      writtenBefore?: true;
     })
   | null;
 
@@ -95,7 +97,8 @@ export interface CrmConnector {
 
   /**
    * Looks `key` up first, and returns what is found without writing. Otherwise
-   * creates the record under that key: once, even if two calls run together.
+   * creates the record under that key: once, even if two calls run together. A
+   * CRM that keeps receipts still knows the key after the record is deleted.
    */
   create<E extends EditableEntity>(
     entity: E,
@@ -103,12 +106,17 @@ export interface CrmConnector {
     values: CrmFields[E],
   ): Promise<WriteResult<E>>;
 
-  /** Writes `changes`, and no other field, only if every field in `expected` holds that value. */
+  /**
+   * Writes `changes`, and no other field, only if every field in `expected` holds
+   * that value. A CRM that keeps receipts stores `editIds` with the write, and
+   * makes no later one to that record under any of them.
+   */
   update<E extends EditableEntity>(
     entity: E,
     crmId: string,
     expected: Partial<CrmFields[E]>,
     changes: Partial<CrmFields[E]>,
+    editIds?: string[],
   ): Promise<WriteResult<E>>;
 
   /**

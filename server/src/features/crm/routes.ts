@@ -18,6 +18,7 @@ import { requireStillSignedIn } from '../auth/sessions';
 import { chooseConnector, createCrmSync, type CrmSync } from './crmSync';
 import { readFeed } from './feed';
 import { crmUnreachable, resolveHalt } from './halt';
+import { takePollTurn } from './inbound/reader';
 import { acceptEdits, discardEdits, retryEdits } from './outbox/intake';
 import { readResults } from './outbox/results';
 import { armTrouble } from './standIn/demoCrm';
@@ -28,17 +29,20 @@ const MAX_BATCH_BYTES = 1024 * 1024;
 const TICK_MS = 1000;
 const DONE = { done: true } as const;
 
-function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
-  // Edits have ids of their own, so these writes ignore the Idempotency-Key.
-  const writeFor = <Result>(
-    request: FastifyRequest,
-    work: (unit: Unit) => Promise<Result>,
-  ): Promise<Result> =>
+/**
+ * Services whose writes hold only while the caller is still signed in as staff. They
+ * ignore the Idempotency-Key: edits have ids of their own, and a halt ends once.
+ */
+const actingFor = (request: FastifyRequest, services: Services): Services => ({
+  ...services,
+  write: work =>
     services.write(async unit => {
       await requireStillSignedIn(unit, tokenOf(request), request.user);
       return work(unit);
-    });
+    }),
+});
 
+function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
   api.post(
     '/staff/sync',
     {
@@ -51,7 +55,7 @@ function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
     },
     async request => {
       const { worker, waitMs } = sync;
-      const receipts = await writeFor(request, unit =>
+      const receipts = await actingFor(request, services).write(unit =>
         acceptEdits(unit, request.user.id, request.body.edits),
       );
       worker.wake();
@@ -66,6 +70,8 @@ function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
   api.get(
     '/staff/sync',
     {
+      // The records were checked on their way in, and checking a full page again doubles its time.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Records that changed after a cursor',
         querystring: feedQuerySchema,
@@ -87,7 +93,7 @@ function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
       },
       async request => {
         const { ids } = request.body;
-        await writeFor(request, unit => act(unit, ids));
+        await actingFor(request, services).write(unit => act(unit, ids));
         sync.worker.wake();
         await sync.worker.waitFor(ids, sync.waitMs);
         return DONE;
@@ -116,7 +122,8 @@ function addConnectionRoutes(
   api.post(
     '/staff/crm/refresh',
     { schema: { summary: 'Compare with the CRM now', response } },
-    async () => {
+    async request => {
+      await actingFor(request, services).write(takePollTurn);
       const failure = await sync.reader?.poll('everything');
       sync.worker.wake();
       if (failure && failure.code !== 'halted') {
@@ -135,8 +142,9 @@ function addConnectionRoutes(
         response,
       },
     },
-    async ({ body }) => {
-      await resolveHalt(services, sync.link, body.choice);
+    async request => {
+      const { choice } = request.body;
+      await resolveHalt(actingFor(request, services), sync.link, choice);
       sync.worker.wake();
       return status();
     },

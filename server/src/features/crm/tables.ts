@@ -14,6 +14,7 @@ export interface RecordRow extends Schedule {
   id: string;
   entity: Entity;
   crmId: string | null;
+  crmKey: string | null;
   confirmed: string | null;
   cleaned: string;
   problem: string | null;

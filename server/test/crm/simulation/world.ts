@@ -29,7 +29,7 @@ export async function runWorld(rig, people, seed) {
   const crm = new StandInCrm();
   /** By mark: the text that it replaced on the screen, and its edit's id. */
   const edits = new Map();
-  /** Each mark that the sync wrote, with the text that it replaced in the CRM. */
+  /** Each mark that the sync wrote, with its place and the text that it replaced in the CRM. */
   const writes = [];
   /** Ids of the edits that their author saw in a notice, or gave up after an error. */
   const reported = new Set();
@@ -39,10 +39,10 @@ export async function runWorld(rig, people, seed) {
 
   crm.pageSize = 4;
   let before;
-  crm.onWrite = (_crmId, changes) => {
+  crm.onWrite = (crmId, changes) => {
     for (const [field, mark] of Object.entries(changes)) {
       if (edits.has(mark)) {
-        writes.push({ mark, replaced: before?.[field] });
+        writes.push({ mark, replaced: before?.[field], crmId, field });
       }
     }
   };
@@ -138,6 +138,14 @@ export async function runWorld(rig, people, seed) {
     }
   }
 
+  function undoInCrm() {
+    const { crmId, field, replaced } = writes.at(-1) ?? {};
+    const rows = ENTITIES.flatMap(entity => crm.all(entity));
+    if (replaced && rows.some(row => row.crmId === crmId)) {
+      crm.edit(crmId, { [field]: replaced });
+    }
+  }
+
   const inBackground = work => {
     work.catch(() => {});
   };
@@ -150,6 +158,7 @@ export async function runWorld(rig, people, seed) {
     [1, phone => phone.restart()],
     [1, phone => (phone.writesLeft = dice.below(4))],
     [3, workInCrm],
+    [2, undoInCrm],
     [12, wire.releaseOne],
     [
       3,

@@ -17,6 +17,7 @@ export interface Exchange {
 }
 type Rule = (exchange: Exchange) => unknown;
 
+export const GUARD = /ir\.actions\.server\/run/;
 /** The calls that change a record, with or without the guard. */
 export const UPDATE = /ir\.actions\.server\/run|\/web_save/;
 

@@ -6,15 +6,10 @@ import type { Services, Unit } from '../../../services';
 import type { ListedRow } from '../connector';
 import { Halted } from '../link';
 import { Dossier } from '../records/dossier';
-import {
-  findDossiers,
-  isAheadOf,
-  loadDossiers,
-  saveDossiers,
-} from '../records/dossierStore';
+import { findDossiers, isAheadOf, saveDossiers } from '../records/dossierStore';
 import { fromJson } from '../records/rows';
 import { hasUnreadParent, translatorFor } from '../records/translation';
-import { sameValues, type Values } from '../records/values';
+import { holdsAll, type Values } from '../records/values';
 import { readConnection } from '../state';
 
 /** One request to the CRM, and our sequence number when it began. */
@@ -72,12 +67,16 @@ async function store(
   const linked = await findDossiers(unit.db, where =>
     where('crmId', 'in', crmIds).and('entity', '=', entity),
   );
-  const keyed = await loadDossiers(
-    unit.db,
-    rows.flatMap(row => ('key' in row && row.key) || []),
-  );
+  const keys = rows.flatMap(row => ('key' in row && row.key) || []);
+  const keyed =
+    keys.length > 0
+      ? await findDossiers(unit.db, where =>
+          where('id', 'in', keys).or('crmKey', 'in', keys),
+        )
+      : [];
   const byCrmId = new Map(linked.map(one => [one.record.crmId, one]));
-  const byKey = new Map(keyed.map(one => [one.record.id, one]));
+  const byKey = new Map(keyed.map(one => [one.key, one]));
+  const usedIds = new Set(keyed.map(one => one.record.id));
 
   function dossierFor(row: Incoming): Dossier {
     const key = 'key' in row ? row.key : null;
@@ -85,7 +84,7 @@ async function store(
     if (own?.record.entity === entity && own.record.crmId === null) {
       return own;
     }
-    const id = key && !own ? key : newId();
+    const id = key && !own && !usedIds.has(key) ? key : newId();
     return byCrmId.get(row.crmId) ?? Dossier.blank(entity, id);
   }
 
@@ -134,7 +133,7 @@ export async function ingest(
       ? row.problem !== ours?.problem
       : ours?.problem !== null ||
           ours.leaseToken !== null ||
-          !sameValues(row.values, fromJson(ours.confirmed));
+          !holdsAll(fromJson(ours.confirmed), row.values);
   });
   return {
     readAgain:

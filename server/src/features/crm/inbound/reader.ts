@@ -7,6 +7,7 @@ import { CrmFault, CrmRefusal, type ChangePage } from '../connector';
 import type { CrmLink } from '../link';
 import { hurryOutbox, queueUnsentRecords } from '../outbox/backlog';
 import { inBatches } from '../records/batches';
+import { changeEach } from '../records/dossierStore';
 import {
   changeConnection,
   readConnection,
@@ -14,7 +15,7 @@ import {
   type Connection,
 } from '../state';
 import { ingest } from './ingest';
-import { findLoss, settleLoss } from './sweep';
+import { findLoss, sparingNewer } from './sweep';
 
 const SWEEP_EVERY_MS = 5 * MINUTE_MS;
 const COMPARE_EVERY_MS = HOUR_MS;
@@ -43,11 +44,15 @@ async function depthDue({ db, now, settings }: View): Promise<Depth | null> {
   return isOver(sweptAt, SWEEP_EVERY_MS) ? 'ids' : 'changes';
 }
 
-/** Takes the turn to poll, so that of several processes only one does. */
+/** Puts off the next timed poll, in every process. */
+export const takePollTurn = (unit: Unit): Promise<void> =>
+  changeConnection(unit, { polledAt: unit.now });
+
+/** Takes the turn if a poll is due, so that of several processes only one makes it. */
 async function claimTurn(unit: Unit): Promise<Depth | null> {
   const depth = await depthDue(unit);
   if (depth) {
-    await changeConnection(unit, { polledAt: unit.now });
+    await takePollTurn(unit);
   }
   return depth;
 }
@@ -182,7 +187,8 @@ export class CrmReader {
     if (pass.refusal && before.halt?.reason === 'mass_loss') {
       return before.halt;
     }
-    await settleLoss(services, loss, dossier => dossier.remove());
+    const remove = sparingNewer(loss, dossier => dossier.remove());
+    await changeEach(services, loss.ids, remove);
     return null;
   }
 }

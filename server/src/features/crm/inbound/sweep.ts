@@ -1,8 +1,7 @@
 import type { Entity } from '@flight-school/domain/crmRecords';
 import type { Services } from '../../../services';
 import type { CrmConnector } from '../connector';
-import type { Dossier } from '../records/dossier';
-import { changeEach, isAheadOf } from '../records/dossierStore';
+import { isAheadOf, type Change } from '../records/dossierStore';
 import { readState } from '../state';
 
 /** Our records that the CRM no longer lists. */
@@ -61,13 +60,10 @@ export async function findLoss(
 }
 
 /** Spares a record that was written while the CRM was being listed. */
-export const settleLoss = (
-  services: Services,
-  { ids, seq }: Loss,
-  change: (dossier: Dossier, now: number) => void,
-): Promise<void> =>
-  changeEach(services, ids, (dossier, now) => {
+export const sparingNewer =
+  ({ seq }: Loss, change: Change): Change =>
+  (dossier, now) => {
     if (!isAheadOf(dossier, seq)) {
       change(dossier, now);
     }
-  });
+  };

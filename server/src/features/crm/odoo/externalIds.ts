@@ -5,7 +5,7 @@ import type { OdooClient } from './client';
 import { BadValue, rejection } from './errors';
 import { reference, type Columns } from './rows';
 
-const NAMESPACE = 'flight_school';
+export const NAMESPACE = 'flight_school';
 const MAX_REMEMBERED = 200_000;
 
 const loadedSchema = z.object({
@@ -31,6 +31,10 @@ export class ExternalIds {
 
   forget(): void {
     this.known.clear();
+  }
+
+  remember(model: string, id: number, name: string): void {
+    this.known.set(`${model} ${id}`, name);
   }
 
   async find(name: string): Promise<number | null> {
@@ -70,7 +74,7 @@ export class ExternalIds {
     );
     const id = (ids && ids[0]) || (await this.find(name));
     if (id) {
-      this.known.set(`${model} ${id}`, name);
+      this.remember(model, id, name);
       return { id, written: ids !== false };
     }
     // `load` reports a lost race for some other row as it does a bad value.
@@ -102,7 +106,7 @@ export class ExternalIds {
       for (const id of unknown) {
         const name = withoutPrefix(found[id], `${NAMESPACE}.`) ?? '';
         names.set(id, name);
-        this.known.set(`${model} ${id}`, name);
+        this.remember(model, id, name);
       }
     }
     return names;

@@ -1,8 +1,8 @@
 import { CrmRefusal, type CrmConnector } from '../connector';
 import { listChanges, listIds, PAGE_SIZES, type PageSizes } from './listing';
 import { WRITTEN_MODELS } from './mappings';
-import { Session, type OdooOptions } from './session';
-import { createRecord, updateRecord } from './writing';
+import { Session, type Installation, type OdooOptions } from './session';
+import { Writer } from './writing';
 
 /** Calls nothing until it is used. Throws at once if ODOO_STAGES is malformed. */
 export function createOdooConnector(
@@ -11,10 +11,12 @@ export function createOdooConnector(
 ): CrmConnector {
   const session = new Session(options);
 
-  async function whenKnown<T>(work: () => Promise<T>): Promise<T> {
-    await session.installation();
+  async function whenKnown<T>(
+    work: (installation: Installation) => Promise<T>,
+  ): Promise<T> {
+    const installation = await session.installation();
     try {
-      return await work();
+      return await work(installation);
     } catch (error) {
       // A remembered source, aircraft or user may be what Odoo no longer has.
       if (error instanceof CrmRefusal) {
@@ -34,9 +36,18 @@ export function createOdooConnector(
       };
     },
     create: (entity, key, values) =>
-      whenKnown(() => createRecord(session, entity, key, values)),
-    update: (entity, crmId, expected, changes) =>
-      whenKnown(() => updateRecord(session, entity, crmId, expected, changes)),
+      whenKnown(({ guards }) =>
+        new Writer(session, entity, guards).create(key, values),
+      ),
+    update: (entity, crmId, expected, changes, editIds = []) =>
+      whenKnown(({ guards }) =>
+        new Writer(session, entity, guards).update(
+          Number(crmId),
+          expected,
+          changes,
+          editIds,
+        ),
+      ),
     listChanges: (entity, cursor) =>
       whenKnown(() => listChanges(session, entity, cursor, pageSizes)),
     listIds: (entity, after) =>

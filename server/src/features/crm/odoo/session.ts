@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { CrmFault } from '../connector';
 import { OdooClient, type OdooAccess } from './client';
 import { ExternalIds } from './externalIds';
-import { findGuards } from './guard';
+import { findGuards, type Guard } from './guard';
 import { WRITTEN_MODELS } from './mappings';
 import type { Toolkit } from './mappings/mapping';
+import { Orders } from './orders';
 import { References } from './references';
 import type { RawRow } from './rows';
 import { checkStages, parseStages, PIPELINES, type Stages } from './stages';
@@ -19,7 +20,7 @@ export interface OdooOptions extends OdooAccess {
 
 export interface Installation {
   id: string;
-  guards: Map<string, number>;
+  guards: Map<string, Guard>;
 }
 
 const MAX_REMEMBERED_ROWS = 30_000;
@@ -34,6 +35,7 @@ export const userContextSchema = z.object({
 export class Session implements Toolkit {
   readonly client: OdooClient;
   readonly externalIds: ExternalIds;
+  readonly orders: Orders;
   readonly references: References;
   readonly stages: Stages;
   readonly timeZone: OdooOptions['timeZone'];
@@ -51,6 +53,7 @@ export class Session implements Toolkit {
   constructor({ stages, timeZone, ...access }: OdooOptions) {
     this.client = new OdooClient(access);
     this.externalIds = new ExternalIds(this.client);
+    this.orders = new Orders(this.client);
     this.references = new References(this.client);
     this.stages = parseStages(stages);
     this.timeZone = timeZone;

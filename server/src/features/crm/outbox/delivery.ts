@@ -19,13 +19,16 @@ export interface Job extends Pick<
   'entity' | 'recordId' | 'base' | 'changes'
 > {
   leaseToken: string;
+  key: string;
   editId: string;
+  /** That edit, and those that it corrects. */
+  editIds: string[];
   crmId: string | null;
   triedBefore: boolean;
 }
 
 export type Outcome =
-  /** `held`: the CRM already had it. `lost`: the CRM holds something else, and wins. */
+  /** `held`: the CRM already had it, or took it before. `lost`: the CRM holds something else, and wins. */
   | { kind: 'written' | 'held' | 'lost'; crmId: string; values: Values }
   | { kind: 'gone' }
   | { kind: 'failed'; failure: Failure };
@@ -37,7 +40,7 @@ const inOurTerms = async (db: Db, values: Values): Promise<Values> =>
 
 async function create(db: Db, crm: CrmConnector, job: Job): Promise<Outcome> {
   const values = (await toCrmValues(db, job.changes)) as Fields;
-  const result = await crm.create(job.entity, job.recordId, values);
+  const result = await crm.create(job.entity, job.key, values);
   if (!result) {
     return { kind: 'gone' };
   }
@@ -48,7 +51,7 @@ async function create(db: Db, crm: CrmConnector, job: Job): Promise<Outcome> {
   };
 }
 
-/** After an attempt whose reply was lost, a tidied copy of our value is our own write. */
+/** Where the CRM keeps no receipts: after a lost reply, a tidied copy of our value is our own write. */
 function withOwnWrites(job: Job, held: Values): Values {
   const own = Object.entries(job.changes).filter(
     ([field, wanted]) =>
@@ -70,13 +73,19 @@ async function update(
   let changes = wanted;
 
   for (let writes = 0; writes < MAX_WRITES; writes += 1) {
-    const result = await crm.update(job.entity, crmId, expected, changes);
+    const result = await crm.update(
+      job.entity,
+      crmId,
+      expected,
+      changes,
+      job.editIds,
+    );
     if (!result) {
       return { kind: 'gone' };
     }
     const values = await inOurTerms(db, result.values);
-    if (result.written) {
-      return { kind: 'written', crmId, values };
+    if (result.written || result.writtenBefore) {
+      return { kind: result.written ? 'written' : 'held', crmId, values };
     }
     // A project that we have yet to read would pass for none.
     if ('projectId' in job.changes && hasUnreadParent(result.values, values)) {
@@ -93,7 +102,7 @@ async function update(
   throw new CrmFault('unavailable', 'The record keeps changing in the CRM');
 }
 
-/** Safe to repeat at any point: a create goes by its key, and an update by the values that it expects. */
+/** Safe to repeat at any point: a create goes by its key, and an update by its ids and the values that it expects. */
 export const deliver = (
   db: Db,
   crm: CrmConnector,

@@ -6,7 +6,7 @@ import {
 } from '@flight-school/domain/crmEdits';
 import type { Entity, SyncState } from '@flight-school/domain/crmRecords';
 import type { Failure } from '@flight-school/domain/crmSync';
-import { looksCleaned, sameValues, type Values } from './values';
+import { holdsAll, looksCleaned, type Values } from './values';
 
 /** `retrying` met a fault and goes on by itself; `refused` waits for a person. */
 const OPEN_STATES = ['pending', 'retrying', 'refused'] as const;
@@ -33,6 +33,8 @@ export interface RecordFacts {
   id: string;
   entity: Entity;
   crmId: string | null;
+  /** Takes the place of the id as the key, once the record is to be sent anew. */
+  crmKey: string | null;
   /** What the CRM last held. Null before the create and after a removal. */
   confirmed: Values | null;
   /** By field, our last write that the CRM stored differently. */
@@ -77,8 +79,18 @@ export class Dossier {
   ) {}
 
   static blank(entity: Entity, id: string): Dossier {
-    const unknown = { crmId: null, confirmed: null, problem: null };
+    const unknown = {
+      crmId: null,
+      crmKey: null,
+      confirmed: null,
+      problem: null,
+    };
     return new Dossier({ id, entity, cleaned: {}, ...unknown });
+  }
+
+  /** What the record is created under in the CRM. */
+  get key(): string {
+    return this.record.crmKey ?? this.record.id;
   }
 
   /** The open edits that travel by themselves, in the order of sending. */
@@ -142,17 +154,18 @@ export class Dossier {
     return true;
   }
 
+  /** The edits that travel as one with this edit, itself included. */
+  groupOf(edit: StoredEdit): StoredEdit[] {
+    const carrierId = edit.carrierId ?? edit.id;
+    return this.edits.filter(one => (one.carrierId ?? one.id) === carrierId);
+  }
+
   mark(
     edit: StoredEdit,
     state: EditState,
     failure: Failure | null = null,
   ): void {
-    const carrierId = edit.carrierId ?? edit.id;
-    for (const rider of this.edits) {
-      if (rider.id === carrierId || rider.carrierId === carrierId) {
-        Object.assign(rider, { state, failure });
-      }
-    }
+    this.groupOf(edit).forEach(one => Object.assign(one, { state, failure }));
   }
 
   /** Makes the record due at once, with its edits that met a fault or a failed project. */
@@ -234,18 +247,18 @@ export class Dossier {
 
   /** Ends an edit that the CRM holds, whether this attempt wrote it or an earlier one. */
   succeed(edit: StoredEdit, writtenNow: boolean): void {
-    let holdsAll = true;
+    let isAllOurs = true;
     for (const [field, written] of Object.entries(edit.changes)) {
       const stored = this.record.confirmed?.[field] as string | null;
       const isOurs = writtenNow || looksCleaned(field, written, stored);
       if (isOurs && stored !== written) {
         this.record.cleaned[field] = { written, stored };
       }
-      holdsAll &&= isOurs;
+      isAllOurs &&= isOurs;
     }
     // A create found by its key may predate the correction that this edit brought.
-    const isCorrection = this.edits.some(other => other.carrierId === edit.id);
-    this.mark(edit, holdsAll || !isCorrection ? 'synced' : 'conflict');
+    const isCorrection = this.groupOf(edit).length > 1;
+    this.mark(edit, isAllOurs || !isCorrection ? 'synced' : 'conflict');
   }
 
   /** Ends the edit whose reply was lost, if the CRM is now seen to hold it, and says whether it did. */
@@ -253,7 +266,7 @@ export class Dossier {
     const edit = this.openCreate ?? this.active[0];
     const hasArrived =
       edit?.op === 'create' ||
-      (edit?.tried && sameValues(edit.changes, this.record.confirmed));
+      (edit?.tried && holdsAll(this.record.confirmed, edit.changes));
     if (hasArrived) {
       this.succeed(edit, false);
     }
@@ -271,11 +284,7 @@ export class Dossier {
     if (earlier.op === 'create') {
       Object.assign(edit, { op: 'create', base: {} });
     }
-    for (const rider of this.edits) {
-      if (rider === earlier || rider.carrierId === earlier.id) {
-        rider.carrierId = edit.id;
-      }
-    }
+    this.groupOf(earlier).forEach(rider => (rider.carrierId = edit.id));
     this.mark(edit, edit.state, edit.failure);
   }
 }

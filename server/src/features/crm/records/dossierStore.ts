@@ -169,18 +169,28 @@ export async function saveDossiers(
   );
 }
 
-/** Changes any number of records, in short writes. */
+export type Change = (dossier: Dossier, now: number) => void;
+
+export async function changeAll(
+  unit: Unit,
+  ids: string[],
+  change: Change,
+): Promise<void> {
+  for (const batch of inBatches(ids)) {
+    const dossiers = await loadDossiers(unit.db, batch);
+    dossiers.forEach(dossier => change(dossier, unit.now));
+    await saveDossiers(unit, dossiers);
+  }
+}
+
+/** Like `changeAll`, but in short writes of its own. */
 export async function changeEach(
   services: Services,
   ids: string[],
-  change: (dossier: Dossier, now: number) => void,
+  change: Change,
 ): Promise<void> {
   for (const batch of inBatches(ids)) {
-    await services.write(async unit => {
-      const dossiers = await loadDossiers(unit.db, batch);
-      dossiers.forEach(dossier => change(dossier, unit.now));
-      await saveDossiers(unit, dossiers);
-    });
+    await services.write(unit => changeAll(unit, batch, change));
   }
 }
 

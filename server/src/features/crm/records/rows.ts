@@ -8,20 +8,21 @@ import { contactHint } from '../../people/contact';
 import type { EditRow, RecordRow } from '../tables';
 import { Dossier, isOpenEdit, type StoredEdit } from './dossier';
 
-export const toJson = (value: object | null): string | null =>
+const toJson = (value: object | null): string | null =>
   value && JSON.stringify(value);
 
 export const fromJson = <Value>(json: string | null): Value | null =>
   json === null ? null : JSON.parse(json);
 
 export function toDossier(row: RecordRow, editRows: EditRow[]): Dossier {
-  const { id, entity, crmId, problem } = row;
+  const { id, entity, crmId, crmKey, problem } = row;
   const { dueAt, faults, waitsFor, leaseToken, leaseUntil } = row;
   return new Dossier(
     {
       id,
       entity,
       crmId,
+      crmKey,
       problem,
       confirmed: fromJson(row.confirmed),
       cleaned: JSON.parse(row.cleaned),
@@ -47,6 +48,7 @@ export function recordColumns(
     id: record.id,
     entity: record.entity,
     crmId: record.crmId,
+    crmKey: record.crmKey,
     problem: record.problem,
     faults: schedule.faults,
     waitsFor: schedule.waitsFor,

@@ -3,10 +3,10 @@ import { contactHint } from '../../people/contact';
 /** A record's fields. Only an invoice's amount is a number. */
 export type Values = Record<string, string | number | null>;
 
-export const sameValues = (a: Values | null, b: Values | null): boolean =>
-  a === null || b === null
-    ? a === b
-    : Object.keys(a).every(field => a[field] === b[field]);
+/** Whether `held` has each of the `wanted` values. */
+export const holdsAll = (held: Values | null, wanted: object): boolean =>
+  held !== null &&
+  Object.entries(wanted).every(([field, value]) => held[field] === value);
 
 export const pick = (values: Values, fields: string[]): Values =>
   Object.fromEntries(fields.map(field => [field, values[field] ?? null]));
