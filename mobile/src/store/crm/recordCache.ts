@@ -22,8 +22,13 @@ export interface Checkpoint {
   cursor: string | null;
   status: SyncStatus | null;
   syncedAt: string | null;
+  /** How many records there were when this was saved. */
+  count?: number;
 }
 const NEVER_SYNCED: Checkpoint = { cursor: null, status: null, syncedAt: null };
+
+/** The server answers a cursor that it never gave with everything. */
+const START_OVER = 'start-over';
 
 type Shard = Map<string, RecordChange>;
 
@@ -58,6 +63,10 @@ export class RecordCache {
         }
       }
     }
+    // Another browser tab may have removed shards that this cursor counts on.
+    if (this.shardOf.size < (checkpoint.count ?? 0)) {
+      this.checkpoint = { ...checkpoint, cursor: START_OVER };
+    }
   }
 
   /** With `replaceAll`, the records that `changes` does not name are dropped. */
@@ -91,7 +100,8 @@ export class RecordCache {
 
   /** Call after `apply`: a cursor must never be ahead of the stored records. */
   async saveCheckpoint(changes: Partial<Checkpoint>): Promise<void> {
-    const checkpoint = { ...this.checkpoint, ...changes };
+    const count = this.shardOf.size;
+    const checkpoint = { ...this.checkpoint, ...changes, count };
     await this.checkpointFolder.write('', checkpoint);
     this.checkpoint = checkpoint;
   }
