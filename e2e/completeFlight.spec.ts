@@ -46,7 +46,7 @@ test('acceptance 4: a completed 50-minute lesson lowers the wallet and is logged
   await phone.getByRole('tab', { name: 'Training' }).click();
   await expect(fact(phone, 'Exercises left')).toContainText('2');
   await button(phone, 'Flight log').click();
-  await expect(button(phone, '9. Turns')).toContainText(/Good.*50\smin/);
+  await expect(button(phone, '9. Turns')).toContainText(/50\smin.*Good/);
   await button(phone, 'Back').click();
   await phone.getByRole('tab', { name: 'Wallet' }).click();
   await expect(fact(phone, 'Balance')).toContainText('9 h 10 min');

@@ -28,7 +28,7 @@ test('the filer amends an entry and then voids it, and the wallet follows', asyn
   const phone = await openApp(student, 'wallet');
   await expect(fact(phone, 'Balance')).toContainText('10 h');
   await expect(
-    button(phone, /refunded.*Wrong student.*\+40 min/),
+    button(phone, /refunded.*\+40 min.*Wrong student/),
   ).toBeVisible();
 });
 

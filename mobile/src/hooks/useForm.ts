@@ -38,6 +38,8 @@ export interface FormStatus {
   error: unknown;
   /** Why the form is not saved, in words. */
   failure: string | null;
+  /** The saves that have failed in a row; 0 during a save. */
+  refusals: number;
 }
 
 export interface Form<Values> extends FormStatus {
@@ -126,6 +128,7 @@ export function useForm<Values extends object, Input>({
     error,
     failure: error ? errorText(error) : invalid,
     isSubmitting: formik.isSubmitting,
+    refusals: formik.isSubmitting ? 0 : formik.submitCount,
     submit() {
       setError(null);
       formik.submitForm();

@@ -38,9 +38,7 @@ export function useTopicWords(): TopicWords {
         kind === 'booking_change' && detail.intro && t('intro.title');
       return {
         title: t(`notifications.flight.${event}`),
-        body: [intro, format.span(detail), aircraft]
-          .filter(Boolean)
-          .join(' · '),
+        body: [intro, format.span(detail), aircraft].filter(Boolean).join('\n'),
       };
     },
     [t, format, timeZone, findAircraft],

@@ -13,6 +13,7 @@ type Rule = RestyleFunctionContainer<StyleProps, Theme>;
 export function restyled<Props extends object>(
   restyleFunctions: readonly unknown[],
   Base: ComponentType<never>,
+  defaults?: Partial<Props>,
 ): FunctionComponent<Props> {
   const rules = Object.fromEntries(
     (restyleFunctions.flat() as Rule[]).map(rule => [rule.property, rule.func]),
@@ -46,6 +47,8 @@ export function restyled<Props extends object>(
   };
   const View = Base as ComponentType<StyleProps>;
   return function Restyled(props) {
-    return <View {...useRestyle(composed, props as StyleProps)} />;
+    return (
+      <View {...defaults} {...useRestyle(composed, props as StyleProps)} />
+    );
   };
 }

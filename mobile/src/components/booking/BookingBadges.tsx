@@ -1,5 +1,7 @@
 import type { Booking, BookingStatus } from '@flight-school/domain/booking';
+import { isOpen } from '@flight-school/domain/bookingRights';
 import type { ReactElement } from 'react';
+import { useNow } from '../../hooks/useNow';
 import type { Tone } from '../../styles/palette';
 import { useT } from '../../translation/useT';
 import { Badge } from '../ui/Badge';
@@ -14,13 +16,24 @@ const looks: Record<BookingStatus, { tone: Tone; icon: IconName }> = {
 
 export function BookingBadges({ booking }: { booking: Booking }): ReactElement {
   const t = useT();
+  const { status, displacedBy, end } = booking;
+  const isOver = useNow() >= Date.parse(end);
+  // A green tick would say that all is well with a flight that needs attention.
+  const showsStatus = !(status === 'confirmed' && displacedBy);
   return (
     <>
-      <Badge
-        label={t(`booking.status.${booking.status}`)}
-        {...looks[booking.status]}
-      />
-      {booking.displacedBy && (
+      {isOver && isOpen(status) ? (
+        <Badge
+          label={t('booking.lists.to_close.name')}
+          tone="warning"
+          icon="flag-checkered"
+        />
+      ) : (
+        showsStatus && (
+          <Badge label={t(`booking.status.${status}`)} {...looks[status]} />
+        )
+      )}
+      {displacedBy && (
         <Badge
           label={t('booking.displaced.badge')}
           tone="error"

@@ -41,7 +41,7 @@ export function BookingRow({ booking, ...row }: BookingRowProps): ReactElement {
       {...row}
       caption={format.span(booking)}
       title={title.filter(Boolean).join(' · ')}
-      detail={detail.filter(Boolean).join(' · ')}
+      detail={detail.filter(Boolean).join('\n')}
       icon={instructorId ? 'school-outline' : 'airplane'}
       tone={instructorId ? 'accent' : 'blue'}
     >

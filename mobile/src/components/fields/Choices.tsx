@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { spacing } from '../../styles/spacing';
 import type { Option } from '../modals/OptionsDialog';
 import { Box, Row } from '../ui/Box';
 import { Tappable } from '../ui/Tappable';
-import { Text } from '../ui/Text';
+import { MAX_FONT_SCALE, Text } from '../ui/Text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface ChoiceProps<Value> extends FieldProps {
@@ -60,6 +61,7 @@ export function Segmented<Value>({
                 variant="smallLabel"
                 textAlign="center"
                 color={chosen ? 'onFill' : 'muted'}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </Text>
@@ -71,14 +73,41 @@ export function Segmented<Value>({
   );
 }
 
-/** Any number of choices, wrapped or, with `scroll`, on one line. */
+// A line of chips runs off the screen's edge, which shows that it scrolls.
+const styles = StyleSheet.create({
+  line: { marginHorizontal: -spacing.l },
+  lineContent: { paddingHorizontal: spacing.l },
+});
+
+/** How much of the chip before the chosen one stays in view. */
+const PEEK = 48;
+
+const inRows = { minWidth: 68, flexGrow: 1, paddingHorizontal: 'm' } as const;
+const inGrid = { width: '22%', maxWidth: '23.4%', flexGrow: 1 } as const;
+
+interface ChipsProps<Value> extends ChoiceProps<Value> {
+  /** On one line, in place of rows that fill the width. */
+  scroll?: boolean;
+  /** Four equal columns, for many short labels. */
+  grid?: boolean;
+}
+
+/** Any number of choices. */
 export function Chips<Value>({
   options,
   value,
   onChange,
   scroll,
+  grid,
   ...field
-}: ChoiceProps<Value> & { scroll?: boolean }): ReactElement {
+}: ChipsProps<Value>): ReactElement {
+  const line = useRef<ComponentRef<typeof ScrollView>>(null);
+  const first = useRef(value);
+  const showChoice = ({ nativeEvent }: LayoutChangeEvent): void =>
+    line.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - PEEK),
+      animated: false,
+    });
   const chips = (
     <Row
       role="radiogroup"
@@ -97,14 +126,22 @@ export function Chips<Value>({
             onPress={() => onChange(option.value)}
             justifyContent="center"
             alignItems="center"
-            minWidth={68}
-            paddingHorizontal="m"
+            onLayout={
+              scroll && chosen && value === first.current
+                ? showChoice
+                : undefined
+            }
+            {...(grid ? inGrid : inRows)}
             borderWidth={1}
             borderRadius="control"
             borderColor={chosen ? 'accentFill' : 'border'}
             backgroundColor={chosen ? 'accentFill' : 'input'}
           >
-            <Text variant="smallLabel" color={chosen ? 'onFill' : 'text'}>
+            <Text
+              variant="smallLabel"
+              color={chosen ? 'onFill' : 'text'}
+              maxFontSizeMultiplier={grid ? 1.3 : MAX_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Tappable>
@@ -117,7 +154,10 @@ export function Chips<Value>({
       {scroll ? (
         <Box>
           <ScrollView
+            ref={line}
             horizontal
+            style={styles.line}
+            contentContainerStyle={styles.lineContent}
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
           >

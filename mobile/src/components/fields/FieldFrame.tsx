@@ -1,7 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View, type HostInstance } from 'react-native';
 import type { Color } from '../../styles/palette';
 import { CONTROL_HEIGHT } from '../../styles/spacing';
 import { useT } from '../../translation/useT';
+import { ShownErrors } from '../frames/useFieldsInView';
 import { Box, Row, type BoxProps } from '../ui/Box';
 import { IconButton } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
@@ -19,10 +27,23 @@ export interface FieldProps {
 }
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
+  const shown = useContext(ShownErrors);
+  const ref = useRef<HostInstance>(null);
+  useEffect(() => {
+    const view = ref.current;
+    if (view) {
+      shown?.add(view);
+      return () => {
+        shown?.delete(view);
+      };
+    }
+  }, [shown, error]);
   return error ? (
-    <Text role="alert" aria-live="polite" variant="small" color="error">
-      {error}
-    </Text>
+    <View ref={ref} collapsable={false}>
+      <Text role="alert" aria-live="polite" variant="small" color="error">
+        {error}
+      </Text>
+    </View>
   ) : null;
 }
 

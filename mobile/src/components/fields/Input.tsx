@@ -8,6 +8,7 @@ import {
 import { usePreferences } from '../../store/preferences';
 import { fonts, type Theme } from '../../styles/theme';
 import { useColors, useStyles } from '../../styles/useStyles';
+import { MAX_FONT_SCALE } from '../ui/Text';
 import { InputBox } from './FieldFrame';
 
 export interface InputProps extends Omit<TextInputProps, 'onChange' | 'style'> {
@@ -55,6 +56,7 @@ export function Input({
         style={[styles.line, input.multiline && styles.lines]}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={theme}
         onFocus={() => setFocused(true)}
         onBlur={event => {

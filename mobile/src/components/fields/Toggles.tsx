@@ -17,18 +17,12 @@ interface ToggleProps {
 
 const line = { flexDirection: 'row', alignItems: 'center', gap: 'm' } as const;
 
-function Words({
-  label,
-  detail,
-  error,
-  strong,
-}: ToggleProps & { strong?: boolean }): ReactElement {
+function Notes({ detail, error }: ToggleProps): ReactElement {
   return (
-    <Box flex={1}>
-      <Text variant={strong ? 'label' : 'body'}>{label}</Text>
+    <>
       {detail ? <Text variant="note">{detail}</Text> : null}
       <FieldError error={error} />
-    </Box>
+    </>
   );
 }
 
@@ -38,7 +32,7 @@ export function SwitchRow({
   tone,
   ...toggle
 }: ToggleProps & { icon?: IconName; tone?: Tone }): ReactElement {
-  const { value, onChange, disabled } = toggle;
+  const { label, value, onChange, disabled } = toggle;
   return (
     <Tappable
       role="switch"
@@ -48,32 +42,37 @@ export function SwitchRow({
       // The words say why it is disabled, so only the track is dimmed.
       {...(disabled && { opacity: 1 })}
       {...outlined}
-      {...line}
       padding="m"
+      gap="s"
     >
-      {icon && <IconTile name={icon} tone={tone} />}
-      <Words strong {...toggle} />
-      <Box
-        width={48}
-        opacity={disabled ? 0.35 : 1}
-        padding="xs"
-        borderRadius="round"
-        alignItems={value ? 'flex-end' : 'flex-start'}
-        backgroundColor={value ? 'accentFill' : 'borderStrong'}
-      >
+      <Box {...line}>
+        {icon && <IconTile name={icon} tone={tone} />}
+        <Text variant="label" flex={1}>
+          {label}
+        </Text>
         <Box
-          width={20}
-          height={20}
+          width={48}
+          opacity={disabled ? 0.35 : 1}
+          padding="xs"
           borderRadius="round"
-          backgroundColor="onFill"
-        />
+          alignItems={value ? 'flex-end' : 'flex-start'}
+          backgroundColor={value ? 'accentFill' : 'borderStrong'}
+        >
+          <Box
+            width={20}
+            height={20}
+            borderRadius="round"
+            backgroundColor="onFill"
+          />
+        </Box>
       </Box>
+      <Notes {...toggle} />
     </Tappable>
   );
 }
 
 export function CheckRow(toggle: ToggleProps): ReactElement {
-  const { value, onChange, disabled, error } = toggle;
+  const { label, value, onChange, disabled, error } = toggle;
   const empty = error ? 'error' : 'muted';
   return (
     <Tappable
@@ -88,7 +87,10 @@ export function CheckRow(toggle: ToggleProps): ReactElement {
         size={26}
         color={value ? 'accent' : empty}
       />
-      <Words {...toggle} />
+      <Box flex={1}>
+        <Text>{label}</Text>
+        <Notes {...toggle} />
+      </Box>
     </Tappable>
   );
 }

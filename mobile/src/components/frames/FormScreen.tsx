@@ -27,6 +27,7 @@ export function FormScreen({
   return (
     <Screen
       {...screen}
+      refusals={form.refusals}
       footer={
         <>
           {form.failure && !hideFailure ? (

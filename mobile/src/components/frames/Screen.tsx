@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../styles/spacing';
 import { Frame, usePullToRefresh, type FrameProps } from './Frame';
 import { Pending, usableData, type Read } from './Loaded';
+import { ShownErrors, useFieldsInView } from './useFieldsInView';
 
 type Content<Data> = ReactNode | ((data: Data) => ReactNode);
 
@@ -11,6 +12,8 @@ interface ScreenProps<Data> extends Omit<FrameProps, 'footer'> {
   query?: Read<Data>;
   /** False gives the content the whole area, unpadded. */
   scroll?: boolean;
+  /** Each rise scrolls to the first field with an error. */
+  refusals?: number;
   footer?: Content<Data>;
   children: Content<Data>;
 }
@@ -22,11 +25,13 @@ const styles = StyleSheet.create({
 export function Screen<Data = undefined>({
   query,
   scroll = true,
+  refusals = 0,
   footer,
   children,
   ...frame
 }: ScreenProps<Data>): ReactElement {
   const pullToRefresh = usePullToRefresh();
+  const { errors, scrolling } = useFieldsInView(refusals);
   const data = query && usableData(query);
   if (query && data === undefined) {
     return (
@@ -42,11 +47,12 @@ export function Screen<Data = undefined>({
     <Frame {...frame} query={query} footer={render(footer)}>
       {scroll ? (
         <ScrollView
+          {...scrolling}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           refreshControl={query && pullToRefresh}
         >
-          {render(children)}
+          <ShownErrors value={errors}>{render(children)}</ShownErrors>
         </ScrollView>
       ) : (
         render(children)

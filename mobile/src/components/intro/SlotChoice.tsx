@@ -26,6 +26,7 @@ export function SlotChoice({
       {({ slots, offered = true }) =>
         slots.length > 0 ? (
           <Chips
+            grid
             {...choice}
             label={t('intro.freeTimes', { day: format.day(date) })}
             options={slots.map(({ start }) => ({

@@ -46,6 +46,7 @@ function SystemDatePicker({
   }
   return (
     <Dialog
+      wide
       title={title}
       onClose={onClose}
       actions={[

@@ -10,7 +10,7 @@ export function DatePicker({
   ...range
 }: DatePickerProps): ReactElement {
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog wide title={title} onClose={onClose}>
       <MonthCalendar years onChange={onPick} {...range} />
     </Dialog>
   );

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '../../styles/palette';
@@ -26,15 +28,22 @@ interface DialogProps {
   actions?: readonly ButtonProps[];
   /** False when the content scrolls by itself. */
   scroll?: boolean;
+  /** Content from edge to edge, so that a month's days fit a thumb on a small phone. */
+  wide?: boolean;
   children?: ReactNode;
 }
 
 // iOS cannot present a dialog while the last one is still fading out.
 const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 
+const MAX_WIDTH = 344;
+/** With larger text, two labels no longer fit side by side. */
+const STACK_FROM_FONT_SCALE = 1.2;
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { gap: spacing.l },
+  wide: { marginHorizontal: -spacing.l },
 });
 
 /** Open while it is mounted: `{open && <Dialog … />}`. */
@@ -46,10 +55,14 @@ export function Dialog({
   tone,
   actions,
   scroll = true,
+  wide,
   children,
 }: DialogProps): ReactElement {
   const t = useT();
   const { top, bottom } = useSafeAreaInsets();
+  const stacked = useWindowDimensions().fontScale >= STACK_FROM_FONT_SCALE;
+  // A keyboard left open by the form beneath would cover the dialog's foot.
+  useEffect(() => Keyboard.dismiss(), []);
   const textAlign = actions ? 'center' : 'left';
   const body = (
     <>
@@ -76,7 +89,13 @@ export function Dialog({
         style={{ paddingTop: top, paddingBottom: bottom }}
       >
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Box flex={1} alignItems="center" justifyContent="center" padding="m">
+          <Box
+            flex={1}
+            alignItems="center"
+            justifyContent="center"
+            paddingVertical="m"
+            paddingHorizontal={wide ? 'xs' : 'm'}
+          >
             <Pressable
               accessible={false}
               tabIndex={-1}
@@ -86,7 +105,7 @@ export function Dialog({
             <Box
               {...outlined}
               width="100%"
-              maxWidth={400}
+              maxWidth={MAX_WIDTH}
               maxHeight="100%"
               padding="l"
               gap="m"
@@ -103,6 +122,7 @@ export function Dialog({
                   variant="heading"
                   textAlign={textAlign}
                   flex={1}
+                  maxFontSizeMultiplier={1.4}
                 >
                   {title}
                 </Text>
@@ -115,8 +135,9 @@ export function Dialog({
                   />
                 )}
               </Row>
-              {scroll ? (
+              {scroll && (message || children) ? (
                 <ScrollView
+                  style={wide && styles.wide}
                   contentContainerStyle={styles.body}
                   keyboardShouldPersistTaps="handled"
                 >
@@ -126,11 +147,15 @@ export function Dialog({
                 body
               )}
               {actions && (
-                <Row gap="s" marginTop="xs">
+                <Box
+                  flexDirection={stacked ? 'column-reverse' : 'row'}
+                  gap="s"
+                  marginTop="s"
+                >
                   {actions.map(action => (
-                    <Button key={action.label} grow {...action} />
+                    <Button key={action.label} grow={!stacked} {...action} />
                   ))}
-                </Row>
+                </Box>
               )}
             </Box>
           </Box>

@@ -1,5 +1,5 @@
 import { searchKey } from '@flight-school/domain/fields';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useT } from '../../translation/useT';
 import { SearchBox } from '../fields/SearchBox';
@@ -14,6 +14,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** Shows the detail as a warning. */
+  warns?: boolean;
   disabled?: boolean;
 }
 
@@ -35,6 +37,20 @@ interface OptionsDialogProps<Value> {
 }
 
 const SEARCH_FROM_OPTIONS = 9;
+const ROWS_DRAWN_FIRST = 12;
+/** A choice further down is lifted to the top, since scrolling draws every row on the way. */
+const SCROLL_UP_TO_ROW = 60;
+
+function withChoiceInReach<Value>(
+  options: readonly Option<Value>[],
+  value: Value | null,
+): readonly Option<Value>[] {
+  const row = options.findIndex(option => option.value === value);
+  const chosen = options[row];
+  return chosen && row > SCROLL_UP_TO_ROW
+    ? [chosen, ...options.filter(option => option !== chosen)]
+    : options;
+}
 
 export function OptionsDialog<Value>({
   title,
@@ -49,12 +65,29 @@ export function OptionsDialog<Value>({
   const searchable =
     remote !== undefined || options.length >= SEARCH_FROM_OPTIONS;
   const sought = searchKey(search.trim());
+  const ordered = withChoiceInReach(options, value);
   const shown =
     remote || !sought
-      ? options
-      : options.filter(({ label, detail = '' }) =>
+      ? ordered
+      : ordered.filter(({ label, detail = '' }) =>
           searchKey(`${label} ${detail}`).includes(sought),
         );
+
+  const list = useRef<FlatList<Option<Value>>>(null);
+  const [chosenRow] = useState(() =>
+    ordered.findIndex(option => option.value === value),
+  );
+  const hasScrolled = useRef(chosenRow < 1);
+  function showChoice(): void {
+    if (!hasScrolled.current && chosenRow < shown.length) {
+      hasScrolled.current = true;
+      list.current?.scrollToIndex({
+        index: chosenRow,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    }
+  }
 
   return (
     <Dialog title={title} onClose={onClose} scroll={false}>
@@ -69,10 +102,19 @@ export function OptionsDialog<Value>({
       )}
       <Box flexShrink={1} height={searchable ? 380 : undefined}>
         <FlatList
+          ref={list}
           data={shown}
           keyExtractor={option => String(option.value)}
           keyboardShouldPersistTaps="handled"
-          initialNumToRender={12}
+          initialNumToRender={chosenRow + ROWS_DRAWN_FIRST}
+          // The rows report their sizes in the same batch as the list.
+          onContentSizeChange={() => requestAnimationFrame(showChoice)}
+          onScrollToIndexFailed={({ index, averageItemLength }) =>
+            list.current?.scrollToOffset({
+              offset: index * averageItemLength,
+              animated: false,
+            })
+          }
           onEndReached={remote?.onEndReached}
           ListEmptyComponent={
             <Box padding="xl">
@@ -103,7 +145,12 @@ export function OptionsDialog<Value>({
                 <Box flex={1}>
                   <Text>{item.label}</Text>
                   {item.detail ? (
-                    <Text variant="note">{item.detail}</Text>
+                    <Text
+                      variant="note"
+                      color={item.warns ? 'warning' : 'muted'}
+                    >
+                      {item.detail}
+                    </Text>
                   ) : null}
                 </Box>
                 {chosen && <Icon name="check" color="accent" />}

@@ -70,6 +70,7 @@ export function Button({
         color={ink}
         textAlign="center"
         flexShrink={1}
+        maxFontSizeMultiplier={grow ? 1.2 : 1.6}
       >
         {label}
       </Text>

@@ -30,7 +30,11 @@ export function Card({
     <>
       {title !== undefined && (
         <Row>
-          {icon && <IconTile name={icon} tone={tone} />}
+          {icon && (
+            <Box alignSelf="flex-start">
+              <IconTile name={icon} tone={tone} />
+            </Box>
+          )}
           <Box flex={1}>
             <Text variant="label">{title}</Text>
             {detail ? <Text variant="note">{detail}</Text> : null}
@@ -67,19 +71,14 @@ export function Fact({ label, children }: FactProps): ReactElement | null {
       flexDirection="row"
       flexWrap="wrap"
       justifyContent="space-between"
-      alignItems="flex-start"
+      alignItems="center"
       columnGap="l"
     >
       <Text variant="note">{label}</Text>
       {typeof children === 'object' ? (
         children
       ) : (
-        <Text
-          variant="smallLabel"
-          textAlign="right"
-          flexGrow={1}
-          flexShrink={1}
-        >
+        <Text variant="smallLabel" flexShrink={1}>
           {children}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Tone } from '../../styles/palette';
-import { Box } from './Box';
+import type { Color, Tone } from '../../styles/palette';
+import { Box, Row } from './Box';
 import { IconTile, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -10,6 +10,9 @@ interface ListRowProps {
   /** Small text over the title, such as a time. */
   caption?: string;
   detail?: string;
+  /** A figure at the end of the title's line, which leaves the other lines their width. */
+  amount?: string;
+  amountColor?: Color;
   /** Lights the bar at the left: current, unread or yours. */
   lit?: boolean;
   icon?: IconName;
@@ -35,6 +38,8 @@ export function ListRow({
   title,
   caption,
   detail,
+  amount,
+  amountColor = 'text',
   lit,
   icon,
   tone,
@@ -43,6 +48,11 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactElement {
+  const heading = (
+    <Text variant="label" numberOfLines={3} flexGrow={1} flexShrink={1}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       <Box
@@ -53,9 +63,16 @@ export function ListRow({
       />
       <Box flex={1}>
         {caption ? <Text variant="caption">{caption}</Text> : null}
-        <Text variant="label" numberOfLines={3}>
-          {title}
-        </Text>
+        {amount ? (
+          <Row gap="s" alignItems="baseline">
+            {heading}
+            <Text variant="smallLabel" color={amountColor}>
+              {amount}
+            </Text>
+          </Row>
+        ) : (
+          heading
+        )}
         {detail ? (
           // One long word, such as an address, reads better cut short than broken.
           <Text variant="note" numberOfLines={/\s/.test(detail) ? 3 : 1}>

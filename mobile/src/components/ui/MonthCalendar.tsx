@@ -109,7 +109,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
 
   return (
     <Box gap="s">
-      <Row gap="none">
+      <Row gap="none" paddingHorizontal="m">
         {years && (
           <IconButton
             icon="chevron-double-left"
@@ -123,7 +123,13 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
           label={t('common.month.previous')}
           {...step(-1)}
         />
-        <Text variant="strong" textAlign="center" flex={1} aria-live="polite">
+        <Text
+          variant="strong"
+          textAlign="center"
+          flex={1}
+          aria-live="polite"
+          maxFontSizeMultiplier={1.2}
+        >
           {format.month(month)}
         </Text>
         <IconButton
@@ -142,7 +148,13 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
       </Row>
       <Row gap="none" aria-hidden>
         {WEEK.map(day => (
-          <Text key={day} variant="caption" textAlign="center" flex={1}>
+          <Text
+            key={day}
+            variant="caption"
+            textAlign="center"
+            flex={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {format.pattern(day, 'EEE')}
           </Text>
         ))}

@@ -54,6 +54,7 @@ export function BookingsScreen({
         lists.length > 1 && (
           <Chips
             hideLabel
+            scroll
             label={t('booking.lists.title')}
             value={list}
             onChange={chosen => navigation.setParams({ list: chosen })}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, ListScreen } from '../../../components';
 import { DocumentRow } from '../../../components/documents/DocumentRow';
+import { useMemberName } from '../../../hooks/useMemberName';
 import { usePagedRead } from '../../../hooks/useRead';
 import { listDocuments } from '../../../services/documents/documentService';
 import { useT } from '../../../translation/useT';
@@ -41,6 +42,7 @@ export function MemberDocumentsScreen({
   const t = useT();
   return (
     <ListScreen
+      title={useMemberName(route.params.userId)}
       query={usePagedRead(listDocuments(route.params.userId), {
         persist: false,
       })}

@@ -65,6 +65,7 @@ export function BookingActions({
   const offline = !useOnline();
   const [cancelling, setCancelling] = useState(false);
   const { id, logEntryId } = booking;
+  const mustMove = !!booking.displacedBy && actions.includes('change');
   const confirm = useWrite(confirmBooking, {
     onSuccess(confirmed) {
       rememberBooking(confirmed);
@@ -89,6 +90,9 @@ export function BookingActions({
       {actions.includes('complete') && (
         <Button
           icon="flag-checkered"
+          variant={
+            actions.includes('confirm') || mustMove ? 'quiet' : 'primary'
+          }
           label={t('booking.detail.complete')}
           onPress={() =>
             navigation.navigate('CompleteFlight', { bookingId: id })
@@ -99,7 +103,7 @@ export function BookingActions({
         <Row gap="s">
           <Button
             grow
-            variant={booking.displacedBy ? 'primary' : 'quiet'}
+            variant={mustMove ? 'primary' : 'quiet'}
             label={t('booking.form.move')}
             disabled={offline}
             onPress={() => navigation.navigate('MoveBooking', { id })}

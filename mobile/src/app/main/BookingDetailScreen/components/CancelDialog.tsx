@@ -42,7 +42,7 @@ export function CancelDialog({
   return (
     <Dialog
       title={t('booking.cancel.title')}
-      message={`${format.span(booking)}. ${t('booking.cancel.message')}`}
+      message={`${format.span(booking)}\n${t('booking.cancel.message')}`}
       onClose={onClose}
       actions={[
         { label: t('booking.cancel.keep'), variant: 'quiet', onPress: onClose },

@@ -2,6 +2,7 @@ import { newBlockSchema, type PlacedBlock } from '@flight-school/domain/blocks';
 import { clockToMinute, instantAt, toIso } from '@flight-school/domain/time';
 import type { ReactElement } from 'react';
 import {
+  Box,
   DateField,
   Field,
   FormScreen,
@@ -22,6 +23,9 @@ import { useT } from '../../../../translation/useT';
 import { aircraftName } from '../../../../utils/calendar/names';
 
 type Target = 'aircraft' | 'instructor' | 'school';
+
+/** Of the date's width, so that the date keeps to one line on a small phone. */
+const TIME_SHARE = 0.65;
 
 export function BlockForm({
   onSaved,
@@ -111,11 +115,12 @@ export function BlockForm({
             })
           }
         />
-        <TimeField
-          grow
-          {...form.field('start')}
-          label={t('booking.blocks.fromTime')}
-        />
+        <Box flex={TIME_SHARE} alignSelf="flex-start">
+          <TimeField
+            {...form.field('start')}
+            label={t('booking.blocks.fromTime')}
+          />
+        </Box>
       </Row>
       <Row>
         <DateField
@@ -124,12 +129,13 @@ export function BlockForm({
           label={t('booking.blocks.until')}
           min={startDate}
         />
-        <TimeField
-          grow
-          {...form.field('end')}
-          label={t('booking.blocks.untilTime')}
-          max="24:00"
-        />
+        <Box flex={TIME_SHARE} alignSelf="flex-start">
+          <TimeField
+            {...form.field('end')}
+            label={t('booking.blocks.untilTime')}
+            max="24:00"
+          />
+        </Box>
       </Row>
       <Field
         {...form.field('reason')}

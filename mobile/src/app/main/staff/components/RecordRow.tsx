@@ -47,8 +47,9 @@ function MoveButton({
     <Tappable
       aria-label={t('crm.moveTo', { title, status })}
       onPress={() => move(record, to)}
-      width={84}
+      width={92}
       alignItems="center"
+      justifyContent="center"
       padding="xs"
       borderRadius="control"
       backgroundColor="quiet"
@@ -75,7 +76,7 @@ export const RecordRow = memo(
     const status = statusOf(record, today);
     const to = status && STATUSES[status].next;
 
-    const line = (fields: readonly FieldName[]): string =>
+    const line = (fields: readonly FieldName[], between: string): string =>
       fields
         .filter(field => !known.includes(field))
         .map(field => {
@@ -85,13 +86,13 @@ export const RecordRow = memo(
             : text;
         })
         .filter(Boolean)
-        .join(' · ');
+        .join(between);
 
     return (
       <ListRow
         title={title}
-        caption={line(caption)}
-        detail={line(detail)}
+        caption={line(caption, ' · ')}
+        detail={line(detail, '\n')}
         lit={record.syncState !== 'synced'}
         icon={to ? undefined : icon}
         tone={status ? STATUSES[status].tone : tone}

@@ -47,13 +47,8 @@ export function TransactionRow({
       caption={`${format.date(at)}, ${format.time(at)}`}
       title={t(`wallet.row.titles.${kind}`, { paidMin: -deltaMin })}
       detail={explanation}
-      right={
-        !isSettlement && (
-          <Text variant="smallLabel" color={deltaMin > 0 ? 'success' : 'text'}>
-            {format.signedDuration(deltaMin)}
-          </Text>
-        )
-      }
+      amount={isSettlement ? undefined : format.signedDuration(deltaMin)}
+      amountColor={deltaMin > 0 ? 'success' : 'text'}
       onPress={
         entryId
           ? () => navigation.navigate('LogEntry', { id: entryId })

@@ -1,6 +1,6 @@
 import { entryMinutes, type LogEntry } from '@flight-school/domain/flightLog';
 import type { ReactElement } from 'react';
-import { Badge, ListRow, Text } from '../../../../../components';
+import { Badge, ListRow } from '../../../../../components';
 import { useDirectory } from '../../../../../hooks/useDirectory';
 import { useFormat } from '../../../../../hooks/useFormat';
 import { useT } from '../../../../../translation/useT';
@@ -31,9 +31,7 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
           : (entry.aircraftText ?? aircraft?.type ?? t('log.entry'))
       }
       detail={details.filter(Boolean).join(' · ')}
-      right={
-        <Text variant="smallLabel">{format.duration(entryMinutes(entry))}</Text>
-      }
+      amount={format.duration(entryMinutes(entry))}
       onPress={() => navigation.navigate('LogEntry', { id: entry.id })}
     >
       {entry.aircraftId === null ? (
