@@ -1,4 +1,5 @@
 import { expect, findViolations, test } from './support';
+import { DIALOGS, takeSteps } from './support/dialogs';
 import { findFlaws } from './support/flaws';
 import {
   declaredPaths,
@@ -16,7 +17,7 @@ const PASSES = [
 /** What a wrong path, a wrong role or a failed read would show instead of the screen. */
 const DEAD_END =
   /No such screen|Access refused|could not be loaded|is gone|Nie ma takiego|Brak dostępu|Nie udało się|już nie ma/;
-/** With SCREENSHOTS=folder, a picture of each screen is kept there. */
+/** With SCREENSHOTS=folder, a picture of each screen and dialog is kept there. */
 const { SCREENSHOTS } = process.env;
 
 test('the tours visit every declared screen', () => {
@@ -38,7 +39,10 @@ for (const { theme, language, ...viewport } of PASSES) {
     test.use({ schoolOptions: { demo: true, now: '2030-06-12T07:20:00Z' } });
 
     for (const [role, stops] of Object.entries(TOURS)) {
-      test(`every screen of the ${role}`, async ({ school, openApp }) => {
+      test(`every screen and dialog of the ${role}`, async ({
+        school,
+        openApp,
+      }) => {
         test.setTimeout(300_000);
         const samples = await findSamples(school);
         const isGuest = role === 'guest';
@@ -56,19 +60,35 @@ for (const { theme, language, ...viewport } of PASSES) {
         }
 
         const flaws = [];
-        for (const [index, stop] of stops.entries()) {
-          await follow(page, pathOf(stop, samples));
-          await waitUntilDrawn(page);
+        let pictures = 0;
+        async function inspect(place, within) {
           const found = [
-            ...(await findViolations(page)),
-            ...(await page.evaluate(findFlaws)),
+            ...(await findViolations(page, within)),
+            ...(await page.evaluate(findFlaws, within)),
             ...(await page.getByText(DEAD_END).allTextContents()),
           ];
-          flaws.push(...found.map(flaw => `/${stop}: ${flaw}`));
+          flaws.push(...found.map(flaw => `/${place}: ${flaw}`));
           if (SCREENSHOTS) {
-            const name = `${language}-${role}-${String(index).padStart(2, '0')}`;
+            const name = `${language}-${role}-${String(pictures++).padStart(2, '0')}`;
             await page.screenshot({ path: `${SCREENSHOTS}/${name}.png` });
           }
+        }
+
+        for (const stop of stops) {
+          await follow(page, pathOf(stop, samples));
+          await waitUntilDrawn(page);
+          await inspect(stop);
+        }
+
+        const dialog = page.getByRole('dialog');
+        for (const [stop, ...steps] of DIALOGS[role]) {
+          await follow(page, pathOf(stop, samples));
+          await takeSteps(page, steps, { language, samples });
+          await expect(dialog).toBeVisible();
+          await waitUntilDrawn(page);
+          await inspect(`${stop}, ${steps.at(-1)}`, '[role=dialog]');
+          await page.keyboard.press('Escape');
+          await expect(dialog).toBeHidden();
         }
         expect(flaws).toEqual([]);
       });

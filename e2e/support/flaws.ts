@@ -1,10 +1,11 @@
-/** Runs in the page: what is wrong with the text and controls on view. */
-export function findFlaws() {
+/** Runs in the page: what is wrong with the text and controls under a selector. */
+export function findFlaws(within = 'body') {
   const RAW =
     /\{\{|\b(undefined|NaN|null)\b|\[object|\b[a-z]+_[a-z_]+\b|(?<![@\w.-])[a-z]+(\.[a-zA-Z]+)+(?![@\w.])|[0-9a-f]{8}-[0-9a-f]{4}|\d{4}-\d\d-\d\dT/;
   const CONTROLS =
     'input:not([type=checkbox]), textarea, [role=button], [role=tab], [role=radio], [role=checkbox]';
   const SMALLEST_TARGET = 44;
+  const root = document.querySelector(within);
   const flaws = new Set();
   const isShown = element =>
     element.checkVisibility() && !element.closest('[aria-hidden=true]');
@@ -19,7 +20,7 @@ export function findFlaws() {
     return [...range.getClientRects()];
   };
 
-  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const node = texts.currentNode;
     const { parentElement, data } = node;
@@ -46,9 +47,7 @@ export function findFlaws() {
     }
   }
 
-  for (const control of [...document.querySelectorAll(CONTROLS)].filter(
-    isShown,
-  )) {
+  for (const control of [...root.querySelectorAll(CONTROLS)].filter(isShown)) {
     const name = control.ariaLabel ?? control.textContent;
     const { width, height } = control.getBoundingClientRect();
     if (Math.round(Math.min(width, height)) < SMALLEST_TARGET) {
@@ -56,7 +55,7 @@ export function findFlaws() {
         `small target, ${Math.round(width)}x${Math.round(height)}: ${name}`,
       );
     }
-    if (RAW.test(name)) {
+    if (RAW.test(control.ariaLabel ?? '')) {
       flaws.add(`raw key or code: ${name}`);
     }
   }

@@ -67,13 +67,14 @@ export async function pick(page, label, option) {
   await expect(dialog).toBeHidden();
 }
 
-async function runAxe(page) {
+async function runAxe(page, within) {
   // Loading axe costs more than running it, so a page that has it gets an empty script.
   const hasAxe = await page.evaluate(() => 'axe' in window);
   const axeSource = hasAxe ? ';' : undefined;
   const { violations } = await new AxeBuilder({ page, axeSource })
     // The app has no frames, so axe needs no second page to gather results in.
     .setLegacyMode()
+    .include(within)
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
@@ -83,11 +84,11 @@ async function runAxe(page) {
 }
 
 /** A dialog or toast has too little contrast while it fades, so a finding must outlast that. */
-export async function findViolations(page) {
-  let violations = await runAxe(page);
+export async function findViolations(page, within = 'html') {
+  let violations = await runAxe(page, within);
   for (let look = 0; look < 2 && violations.length > 0; look++) {
     await page.waitForTimeout(FADE_MS);
-    violations = await runAxe(page);
+    violations = await runAxe(page, within);
   }
   return violations;
 }

@@ -122,9 +122,13 @@ export async function findSamples(school) {
   const upcoming = await student.ok.get('/bookings?list=upcoming');
   const { packages } = await student.ok.get('/wallet');
   const feed = await staff.ok.get('/staff/sync?cursor=');
+  const intro = (await staff.ok.get('/staff/intro-bookings')).items.find(
+    request => request.status === 'requested',
+  );
   return {
     student: student.id,
     booking: upcoming.items.at(-1).id,
+    takenAt: upcoming.items.at(-1).start,
     flown: await firstId(instructor, '/bookings?list=to_close'),
     entry: await firstId(student, '/log'),
     privateEntry: await firstId(pilot, '/log', entry => entry.aircraftText),
@@ -134,7 +138,9 @@ export async function findSamples(school) {
     length: 10,
     challenge: await firstId(student, '/challenges?list=current'),
     post: await firstId(student, '/posts'),
-    intro: await firstId(staff, '/staff/intro-bookings'),
+    intro: intro.id,
+    introCode: intro.refCode,
+    introContact: intro.contact,
     leads: 'lead',
     tasks: 'task',
     lead: feed.changes.find(change => change.entity === 'lead').recordId,
