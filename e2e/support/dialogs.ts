@@ -33,6 +33,7 @@ export const DIALOGS = {
     ['availability', 'availability.delete'],
     ['documents/:id document', 'documents.fields.expiresOn'],
     ['documents/:id document', 'documents.delete.action'],
+    ['news/:id post', 'news.comment.delete'],
     ['settings', 'deletion.own.request'],
     ['bookings/new?start=:start takenAt', 'booking.form.book'],
     [
@@ -46,6 +47,7 @@ export const DIALOGS = {
     ['settings/phone', type('600'), 'common.back'],
   ],
   instructor: [
+    ['challenges/:id challenge', 'challenges.undo.label'],
     ['bookings/:bookingId/complete flown', type('5'), 'log.complete.submit'],
   ],
   staff: [

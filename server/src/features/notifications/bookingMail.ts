@@ -24,7 +24,7 @@ const WORDINGS: Record<Locale, Wording> = {
       confirmed: 'Flight confirmed',
       moved: 'Flight moved',
       cancelled: 'Flight cancelled',
-      completed: 'Flight logged',
+      completed: 'Flight completed',
       displaced: 'Flight needs moving',
     },
     footer:
@@ -36,10 +36,10 @@ const WORDINGS: Record<Locale, Wording> = {
       requested: 'Prośba o lot',
       booked: 'Lot zarezerwowany',
       confirmed: 'Lot potwierdzony',
-      moved: 'Lot przeniesiony',
+      moved: 'Lot przełożony',
       cancelled: 'Lot odwołany',
-      completed: 'Lot wpisany do dziennika',
-      displaced: 'Lot wymaga przeniesienia',
+      completed: 'Lot rozliczony',
+      displaced: 'Lot wymaga przełożenia',
     },
     footer:
       'Aktualny stan rezerwacji znajdziesz w aplikacji. W jej ustawieniach możesz wyłączyć te wiadomości.',

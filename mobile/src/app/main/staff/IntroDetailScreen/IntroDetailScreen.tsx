@@ -53,7 +53,9 @@ function Decisions({ intro }: IntroProps): ReactElement {
 
   async function decline(): Promise<void> {
     const agreed = await askToConfirm({
-      title: t('intro.cancelQuestion'),
+      title: t(
+        isRequest ? 'intro.staff.declineQuestion' : 'intro.cancelQuestion',
+      ),
       message: t(`intro.staff.${isMailed ? 'guestMailed' : 'tellGuest'}`),
       confirmLabel: declineLabel,
       cancelLabel: t('intro.keep'),

@@ -8,6 +8,7 @@ import {
   FormScreen,
 } from '../../../../components';
 import { useForm } from '../../../../hooks/useForm';
+import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { useToday } from '../../../../hooks/useNow';
 import { useSave } from '../../../../hooks/useSave';
@@ -23,7 +24,9 @@ export function NewPackageScreen({
   const today = useToday();
   const { userId } = route.params;
   const name = useMemberName(userId);
-  const debtMin = useWallet(userId).data?.debtMin ?? 0;
+  const { duration } = useFormat();
+  const wallet = useWallet(userId).data;
+  const debtMin = wallet?.debtMin ?? 0;
   const form = useForm({
     initial: {
       userId,
@@ -38,7 +41,16 @@ export function NewPackageScreen({
   });
   return (
     <FormScreen form={form}>
-      {name && <Card icon="account-outline" title={name} />}
+      {name && (
+        <Card
+          icon="wallet-outline"
+          tone="violet"
+          title={name}
+          detail={
+            wallet && `${t('wallet.balance')}: ${duration(wallet.balanceMin)}`
+          }
+        />
+      )}
       <DurationField
         label={t('wallet.add.time')}
         {...form.field('purchasedMin')}
