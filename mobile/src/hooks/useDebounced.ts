@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 
-export function useDebounced<Value>(value: Value, delayMs = 250): Value {
+const DELAY_MS = 250;
+
+export function useDebounced<Value>(value: Value): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), delayMs);
+    const timer = setTimeout(() => setSettled(value), DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
   return settled;
 }

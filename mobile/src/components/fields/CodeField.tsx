@@ -9,7 +9,6 @@ interface CodeFieldProps extends FieldProps {
   onChange(code: string): void;
   /** Takes letters as well as digits. */
   letters?: boolean;
-  autoFocus?: boolean;
 }
 
 const LENGTH = 6;
@@ -30,7 +29,6 @@ export function CodeField({
   value,
   onChange,
   letters,
-  autoFocus,
   ...field
 }: CodeFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
@@ -66,7 +64,6 @@ export function CodeField({
           autoCapitalize="characters"
           autoComplete="one-time-code"
           autoCorrect={false}
-          autoFocus={autoFocus}
           caretHidden
         />
       </Row>

@@ -1,4 +1,4 @@
-import type { Member, Role } from '@flight-school/domain/people';
+import type { Member } from '@flight-school/domain/people';
 import { useState, type ReactElement } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
 import { usePagedRead } from '../../hooks/useRead';
@@ -13,8 +13,6 @@ interface MemberSelectProps extends FieldProps {
   onChange(userId: string, member: Member): void;
   /** The name of the member that the field starts with. */
   initialName?: string;
-  /** Offers only members of this role. */
-  role?: Role;
 }
 
 /** Searches the members whom the signed-in user may act for. */
@@ -22,14 +20,13 @@ export function MemberSelect({
   value,
   onChange,
   initialName,
-  role,
   ...field
 }: MemberSelectProps): ReactElement {
   const t = useT();
   const [search, setSearch] = useState('');
   const [picked, setPicked] = useState<Member>();
   const sought = useDebounced(search.trim());
-  const query = usePagedRead(findMembers(sought, role), {
+  const query = usePagedRead(findMembers(sought), {
     persist: sought === '',
     keepPrevious: true,
   });

@@ -3,11 +3,7 @@ import {
   type Directory,
 } from '@flight-school/domain/directory';
 import { pageOf, type Page } from '@flight-school/domain/fields';
-import {
-  memberSchema,
-  type Member,
-  type Role,
-} from '@flight-school/domain/people';
+import { memberSchema, type Member } from '@flight-school/domain/people';
 import { schoolSchema, type School } from '@flight-school/domain/school';
 import { get, type Call } from '../api';
 
@@ -19,5 +15,5 @@ export const readDirectory = (): Call<Directory> =>
   get('/directory', directorySchema);
 
 /** The members whom the caller may act for. */
-export const findMembers = (search: string, role?: Role): Call<Page<Member>> =>
-  get('/members', memberPageSchema, { search: search || undefined, role });
+export const findMembers = (search: string): Call<Page<Member>> =>
+  get('/members', memberPageSchema, { search: search || undefined });

@@ -1,19 +1,16 @@
-import type { Availability } from '@flight-school/domain/availability';
 import type { ReactElement } from 'react';
 import {
   Button,
-  IconButton,
+  DeleteAction,
   ListRow,
   ListScreen,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePagedRead } from '../../../../hooks/useRead';
-import { useWrite } from '../../../../hooks/useWrite';
 import {
   deleteRange,
   listOwnRanges,
 } from '../../../../services/availability/availabilityService';
-import { askToConfirm } from '../../../../store/confirmation';
 import { useT } from '../../../../translation/useT';
 import type { ScreenProps } from '../../../navigation/params';
 
@@ -22,20 +19,6 @@ export function AvailabilityScreen({
 }: ScreenProps<'Availability'>): ReactElement {
   const t = useT();
   const format = useFormat();
-  const remove = useWrite(deleteRange, { refreshes: ['/availability'] });
-
-  async function askToRemove(range: Availability): Promise<void> {
-    const agreed = await askToConfirm({
-      title: t('availability.deleteQuestion'),
-      message: format.span(range),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (agreed) {
-      remove.fire(range.id);
-    }
-  }
-
   return (
     <ListScreen
       query={usePagedRead(listOwnRanges())}
@@ -51,11 +34,11 @@ export function AvailabilityScreen({
           title={format.span(range)}
           detail={range.note ?? undefined}
           action={
-            <IconButton
-              icon="trash-can-outline"
-              color="muted"
+            <DeleteAction
               label={t('availability.delete', { span: format.span(range) })}
-              onPress={() => askToRemove(range)}
+              question={t('availability.deleteQuestion')}
+              message={format.span(range)}
+              call={deleteRange(range.id)}
             />
           }
         />
