@@ -5,20 +5,24 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer, type AddressInfo, type Server } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { publish } from './packages';
+import pg from 'pg';
 import {
-  createCluster,
-  DATABASE,
-  DATABASE_USER,
   postgresVersion,
-  runSql,
-  startPostgres,
-} from './postgres';
+  startCluster,
+  type ClusterOptions,
+} from '../postgres';
+import { publish } from './packages';
 import { isRoot, run, say, startService } from './processes';
 
 // Debian's own, which sees the python3- packages; the one on PATH may not.
 const PYTHON = '/usr/bin/python3';
 const LOOPBACK = '127.0.0.1';
+const DATABASE = 'odoo';
+const CLUSTER: ClusterOptions = {
+  superuser: 'odoo',
+  locale: 'C.UTF-8',
+  settings: { fsync: false, max_wal_size: '64MB' },
+};
 const MODULES = 'crm,project,account,maintenance,contacts';
 const VENDOR_ENDPOINTS = [
   'iap.endpoint',
@@ -29,7 +33,7 @@ const VENDOR_ENDPOINTS = [
   'snailmail.endpoint',
 ];
 
-type Cleanup = () => Promise<unknown>;
+type Cleanup = () => unknown;
 
 /** Runs `work`, then what it deferred, last first. */
 async function withCleanup<T>(
@@ -61,6 +65,22 @@ async function openDeadEnd(): Promise<{ server: Server; port: number }> {
   return { server, port: (server.address() as AddressInfo).port };
 }
 
+async function redirectVendor(folder: string, url: string): Promise<void> {
+  const client = new pg.Client({
+    host: folder,
+    user: CLUSTER.superuser,
+    database: DATABASE,
+  });
+  await client.connect();
+  await client
+    .query(
+      `INSERT INTO ir_config_parameter (key, value) SELECT unnest($1::text[]), $2
+       ON CONFLICT (key) DO UPDATE SET value = excluded.value`,
+      [VENDOR_ENDPOINTS, url],
+    )
+    .finally(() => client.end());
+}
+
 /** Writes Odoo's configuration, and returns the arguments and environment that use it. */
 async function configure(
   unpacked: string,
@@ -72,7 +92,7 @@ async function configure(
     data_dir: join(folder, 'data'),
     db_host: folder,
     db_name: DATABASE,
-    db_user: DATABASE_USER,
+    db_user: CLUSTER.superuser,
     http_interface: LOOPBACK,
     list_db: 'False',
     log_level: 'warn',
@@ -101,7 +121,7 @@ export async function prepareTemplate(
 ): Promise<string> {
   const seed = await readFile(new URL('seed.py', import.meta.url), 'utf8');
   const recipe = createHash('sha256')
-    .update(`${await postgresVersion()} ${MODULES} ${seed}`)
+    .update(`${postgresVersion()} ${MODULES} ${seed}`)
     .digest('hex');
   const template = join(cache, `template-${recipe.slice(0, 12)}`);
   if (existsSync(template)) {
@@ -110,8 +130,7 @@ export async function prepareTemplate(
   say('creating its database, which takes a few minutes and happens once');
   await withCleanup(async defer => {
     const folder = await scratchFolder(tmpdir(), defer);
-    await createCluster(folder);
-    const postgres = await startPostgres(folder);
+    const postgres = startCluster(folder, CLUSTER);
     defer(postgres.stop);
     const { odoo, config, env } = await configure(unpacked, folder);
     // A new database calls its vendor, so these two steps get no network.
@@ -126,7 +145,7 @@ export async function prepareTemplate(
       ...['--stop-after-init', '--no-http'],
     ]);
     await offline([odoo, 'shell', config, '--no-http'], seed);
-    await postgres.stop();
+    postgres.stop('fast');
     const copy = await scratchFolder(cache, defer);
     await run('cp', ['-a', `${folder}/.`, copy]);
     await publish(copy, template);
@@ -148,19 +167,13 @@ export function withOdoo<T>(
   return withCleanup(async defer => {
     const folder = await scratchFolder(tmpdir(), defer);
     await run('cp', ['-a', `${template}/.`, folder]);
-    const postgres = await startPostgres(folder);
-    defer(postgres.stop);
+    defer(startCluster(folder, CLUSTER).stop);
 
     // Mail, the vendor's services and any other web request all end here.
     const deadEnd = await openDeadEnd();
-    defer(async () => deadEnd.server.close());
+    defer(() => deadEnd.server.close());
     const nowhere = `http://${LOOPBACK}:${deadEnd.port}`;
-    await runSql(
-      folder,
-      `INSERT INTO ir_config_parameter (key, value)
-       SELECT unnest('{${VENDOR_ENDPOINTS}}'::text[]), '${nowhere}'
-       ON CONFLICT (key) DO UPDATE SET value = excluded.value`,
-    );
+    await redirectVendor(folder, nowhere);
 
     // Odoo cannot tell which port it got, so we find it a free one.
     const { server, port } = await openDeadEnd();
@@ -175,10 +188,7 @@ export function withOdoo<T>(
     const service = await startService(
       PYTHON,
       [odoo, config],
-      {
-        env: { ...env, http_proxy: nowhere, https_proxy: nowhere },
-        stopWith: 'SIGKILL',
-      },
+      { ...env, http_proxy: nowhere, https_proxy: nowhere },
       async () => (await fetch(`${url}/web/version`)).json(),
     );
     defer(service.stop);
@@ -186,7 +196,7 @@ export function withOdoo<T>(
     const keys = await readFile(join(folder, 'keys.json'), 'utf8');
     return use({
       settings: { ODOO_URL: url, ...JSON.parse(keys) },
-      crashed: Promise.race([service.crashed, postgres.crashed]),
+      crashed: service.crashed,
     });
   });
 }

@@ -1,4 +1,4 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { run as runProgram } from '../run';
@@ -22,7 +22,7 @@ const READY_POLL_MS = 100;
 export const run: typeof runProgram = (program, args, options) =>
   runProgram(program, args, { ...options, signal: interrupted });
 
-export interface Service {
+interface Service {
   /** Rejects, with the end of its log, if the service ends without being stopped. */
   crashed: Promise<never>;
   stop(): Promise<void>;
@@ -32,11 +32,11 @@ export interface Service {
 export async function startService(
   command: string,
   args: string[],
-  options: SpawnOptions & { stopWith: NodeJS.Signals },
+  env: NodeJS.ProcessEnv,
   probe: () => Promise<unknown>,
 ): Promise<Service> {
   const child = spawn(command, args, {
-    ...options,
+    env,
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   let log = '';
@@ -48,7 +48,7 @@ export async function startService(
     throw new Error(`${command} ended:\n${log}`);
   });
   const stop = async (): Promise<void> => {
-    child.kill(options.stopWith);
+    child.kill('SIGKILL');
     await ended;
   };
   const answers = (): Promise<boolean> =>
