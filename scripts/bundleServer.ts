@@ -5,7 +5,7 @@ import manifest from '../package.json';
 
 /** Writes flight-school.js and its chunks into `folder`, replacing older ones. */
 export async function bundleServer(folder: string): Promise<void> {
-  for (const file of readdirSync(folder).filter(name => name.endsWith('.js'))) {
+  for (const file of readdirSync(folder).filter(name => /\.js(\.|$)/.test(name))) {
     rmSync(join(folder, file));
   }
   await build({
@@ -17,6 +17,10 @@ export async function bundleServer(folder: string): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20.19',
+    // Node keeps the source in memory, at twice the size if a comment is not ASCII.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'linked',
     // Only native modules are installed beside the bundle.
     external: Object.keys(manifest.dependencies),
     banner: {

@@ -38,6 +38,8 @@ function openHandle(file: string): Sqlite.Database {
   handle.pragma('synchronous = FULL');
   // Copying the log back less often writes a busy page once instead of many times.
   handle.pragma('wal_autocheckpoint = 8000');
+  // In KiB. The system's own cache holds the rest of the file.
+  handle.pragma('cache_size = -4000');
   handle.pragma('foreign_keys = ON');
   handle.pragma('temp_store = MEMORY');
   // Erased personal data must not linger in free pages.

@@ -16,6 +16,7 @@ import deletion from './016-deletion';
 import guestMail from './020-guest-mail';
 import crmKeys from './021-crm-keys';
 import leavers from './022-leavers';
+import occupancyByStep from './023-occupancy-by-step';
 import type { Migration } from './migration';
 
 /** In order. A released migration never changes; add another. */
@@ -38,4 +39,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '020-guest-mail': guestMail,
   '021-crm-keys': crmKeys,
   '022-leavers': leavers,
+  '023-occupancy-by-step': occupancyByStep,
 };

@@ -72,7 +72,7 @@ const insertSteps = statement(
     )
     insert into occupancy ("resourceId", step, "holderId", "expiresAt")
     select resource, step, holder, expiry from steps where true
-    on conflict ("resourceId", step) do update
+    on conflict (step, "resourceId") do update
     set "holderId" = excluded."holderId", "expiresAt" = excluded."expiresAt"
     where occupancy."expiresAt" <= ${now}
     returning "holderId"`.compile(db),
