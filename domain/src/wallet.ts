@@ -89,3 +89,10 @@ export const shortfallSchema = z.object({
   laterBooking: z.object({ id: z.string(), start: z.string() }).nullable(),
 });
 export type Shortfall = z.infer<typeof shortfallSchema>;
+
+export const debtorSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  debtMin: z.number(),
+});
+export type Debtor = z.infer<typeof debtorSchema>;

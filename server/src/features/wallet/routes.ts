@@ -3,9 +3,11 @@ import {
   memberPageQuerySchema,
   memberQuerySchema,
   pageOf,
+  pageQuerySchema,
 } from '@flight-school/domain/fields';
 import {
   adjustmentSchema,
+  debtorSchema,
   hourPackageSchema,
   newPackageSchema,
   packageExtensionSchema,
@@ -15,6 +17,7 @@ import {
 import type { Feature } from '../../http/api';
 import { forbidden } from '../../refusal';
 import { resolveMember } from '../people/resolveMember';
+import { listDebtors } from './debtors';
 import { readWallet } from './funds';
 import { addPackage, adjustPackage, extendPackage } from './packages';
 import { listTransactions } from './transactions';
@@ -53,6 +56,18 @@ export const walletRoutes: Feature = (api, services) => {
       }
       return listTransactions(await services.view(), userId, query);
     },
+  );
+
+  api.get(
+    '/staff/debts',
+    {
+      schema: {
+        summary: 'Members in debt, largest first',
+        querystring: pageQuerySchema,
+        response: { 200: pageOf(debtorSchema) },
+      },
+    },
+    async ({ query }) => listDebtors(await services.view(), query),
   );
 
   api.post(

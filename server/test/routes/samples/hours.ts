@@ -47,6 +47,7 @@ const ofTheMember = { who: MEMBERS, others: TEACHING, make: aboutMember };
 export const hoursSamples = {
   'GET /wallet': ofTheMember,
   'GET /wallet/transactions': { ...ofTheMember, others: STAFF },
+  'GET /staff/debts': { who: STAFF },
   'POST /staff/packages': {
     who: STAFF,
     status: 201,
