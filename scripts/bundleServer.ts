@@ -5,7 +5,9 @@ import manifest from '../package.json';
 
 /** Writes flight-school.js and its chunks into `folder`, replacing older ones. */
 export async function bundleServer(folder: string): Promise<void> {
-  for (const file of readdirSync(folder).filter(name => /\.js(\.|$)/.test(name))) {
+  for (const file of readdirSync(folder).filter(name =>
+    /\.js(\.|$)/.test(name),
+  )) {
     rmSync(join(folder, file));
   }
   await build({

@@ -117,6 +117,51 @@ for (const [engine, processes] of [
         }
       });
 
+      test('a member and staff cannot spend the same minutes, among other bookings', async () => {
+        for (const round of ROUNDS.slice(0, 5)) {
+          const students = await Promise.all(
+            ROUNDS.slice(0, 10).map(() =>
+              school.addPerson('student', { minutes: 30 }),
+            ),
+          );
+          const first = school.at(200 + round, '08:00');
+          const replies = await Promise.all(
+            students.flatMap((student, index) =>
+              [student, school.staff].map((caller, place) =>
+                via(caller).post('/bookings', {
+                  userId: caller === student ? undefined : student.id,
+                  aircraftId: school.aircraft.id,
+                  start: later(first, 4 * index + 2 * place),
+                  end: later(first, 4 * index + 2 * place + 2),
+                }),
+              ),
+            ),
+          );
+          expect(tally(replies)).toEqual({ 201: 10, 422: 10 });
+        }
+        await expectConsistent(school.services);
+      });
+
+      test('one key sent for ten members at once books one', async () => {
+        const first = school.at(210, '08:00');
+        const replies = await Promise.all(
+          members.slice(0, 10).map((member, index) =>
+            via(school.staff).post(
+              '/bookings',
+              {
+                userId: member.id,
+                aircraftId: school.aircraft.id,
+                start: later(first, 2 * index),
+                end: later(first, 2 * index + 2),
+              },
+              { 'idempotency-key': 'the same' },
+            ),
+          ),
+        );
+        expect(tally(replies)).toEqual({ 201: 1, 422: 9 });
+        await expectConsistent(school.services);
+      });
+
       test('a repeated completion debits once, with or without a key', async () => {
         school.clock.advance(-30 * 86_400_000);
         const bookings = await Promise.all(
