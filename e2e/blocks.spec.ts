@@ -1,5 +1,6 @@
 import { expect, expectAccessible, pick, test } from './support';
 import { addLessonCast, button, MORNING } from './support/booking';
+import { fill, press, see } from './support/screens';
 
 test.use({ schoolOptions: { now: MORNING } });
 
@@ -41,6 +42,23 @@ test('staff ground an aircraft and move the lesson that it displaces', async ({
     aircraftId: spare.id,
     displacedBy: null,
   });
+});
+
+test('the list after a new block counts down as its bookings are dealt with', async ({
+  school,
+  openApp,
+}) => {
+  const { bookLesson } = await addLessonCast(school);
+  await bookLesson(0, '14:00', '15:00');
+  const page = await openApp(school.staff, 'blocks/new');
+  await pick(page, 'Aircraft', 'SP-ONE');
+  await fill(page, { Reason: 'Flat tyre' });
+  await press(page, 'Block');
+  await see(page, '1 booking is displaced');
+  await press(page, /Sam Learner/, 'Cancel', 'Cancel booking');
+  await see(page, 'Cancelled by');
+  await press(page, 'Back');
+  await see(page, 'Every booking has been moved or cancelled');
 });
 
 test('an instructor blocks their own time, and lifts only their own blocks', async ({

@@ -1,11 +1,33 @@
+import { runCommand } from '../server/test/support/process';
 import { expect, goOffline, goOnline, PASSWORD, pick, test } from './support';
 import { button } from './support/booking';
 import { fact, fillTime } from './support/hours';
 import { choose, fill, openTab, press, see, signIn } from './support/screens';
 
-/** As `init` leaves a school: one staff account, and no syllabus, mail, weather or CRM. */
+const staffEmail = 'olga@school.example';
+
+async function init({ DATA_DIR }) {
+  const options = {
+    name: 'Aeroklub Testowy',
+    'time-zone': 'Europe/Warsaw',
+    station: 'EPBC',
+    'staff-name': 'Olga Office',
+    'staff-email': staffEmail,
+  };
+  const args = Object.entries(options).map(
+    ([name, value]) => `--${name}=${value}`,
+  );
+  expect(
+    await runCommand(['init', ...args], { DATA_DIR, STAFF_PASSWORD: PASSWORD }),
+  ).toMatchObject({ code: 0 });
+}
+
+/** The real command makes the school. It is served in this process, whose clock can be moved. */
 test.use({
-  schoolOptions: { now: '2030-06-10T06:00:00Z', school: { country: null } },
+  schoolOptions: {
+    now: '2030-06-10T06:00:00Z',
+    stored: { load: init, staffEmail },
+  },
 });
 
 const emailOf = name => `${name.split(' ')[0].toLowerCase()}@school.example`;
@@ -63,7 +85,7 @@ test('an empty school lives its first week through the screens alone', async ({
   });
 
   await test.step('staff set up the fleet and the people, and sell hours', async () => {
-    await signIn(desk, school.staff.email, PASSWORD);
+    await signIn(desk, staffEmail, PASSWORD);
     await see(desk, 'No data');
     await press(desk, 'Book a flight');
     await see(desk, 'No aircraft yet');
@@ -76,6 +98,7 @@ test('an empty school lives its first week through the screens alone', async ({
     await press(desk, 'Aircraft', 'Add an aircraft');
     await addAircraft(desk, 'SP-TWO');
     await desk.getByRole('switch', { name: 'Introductory flights' }).click();
+    await see(desk, 'times after dark');
     await press(desk, 'Save');
     await see(desk, 'SP-TWO');
 
@@ -146,8 +169,8 @@ test('an empty school lives its first week through the screens alone', async ({
     await openTab(pilot, 'Wallet');
     await see(pilot, 'Debt: 20 min');
 
-    await openTab(desk, 'Staff');
-    await press(desk, 'Wallets', /Pia Hirer/);
+    await openTab(desk, 'Dashboard');
+    await press(desk, /^Wallets in debt/, /Pia Hirer.*Debt: 20\smin/);
     await sellHours(desk, 2);
     await openTab(pilot, 'Dashboard');
     await see(pilot, /^1\sh 40\smin$/);
@@ -168,7 +191,9 @@ test('an empty school lives its first week through the screens alone', async ({
     await see(instructor, 'only staff can cancel or move');
 
     await openTab(student, 'Dashboard');
-    await see(student, 'Displaced');
+    await press(student, /09:00–10:00.*Displaced/);
+    await see(student, /Reason: Flat tyre\s+The school's staff see it/);
+    await press(student, 'Back');
 
     await openTab(desk, 'Dashboard');
     await press(desk, /Flights to move/);
@@ -278,6 +303,10 @@ test('an empty school lives its first week through the screens alone', async ({
     await press(guest, 'Find my request');
     await see(guest, 'The school has confirmed your flight');
     await openTab(instructor, 'Dashboard');
+    await button(
+      instructor,
+      /Gus Visitor.*Introductory flight · 80 kg/,
+    ).waitFor();
     await press(
       instructor,
       /^Notifications/,
@@ -295,6 +324,16 @@ test('an empty school lives its first week through the screens alone', async ({
     await press(desk, 'Clients');
     await see(desk, 'Gus Visitor');
     await expect(button(desk, /Gus Visitor/)).toHaveCount(1);
+
+    await openTab(desk, 'Staff');
+    await press(
+      desk,
+      'Introductory flights',
+      /Gus Visitor/,
+      /^Erase/,
+      'Delete',
+    );
+    await see(desk, 'No requests yet');
   });
 
   await test.step('Sunday: staff post news, and the pilot leaves the school', async () => {

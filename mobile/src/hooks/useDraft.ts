@@ -1,25 +1,36 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { memberKey, storage } from '../platform/storage';
 import { useSession } from '../store/session';
 
-/** Keeps unsaved values on the device, and returns the function that drops them. */
+interface Draft {
+  /** True until the device has said whether it holds a draft. */
+  isRestoring: boolean;
+  drop(): Promise<void>;
+}
+
+/** Keeps unsaved values on the device. */
 export function useDraft<Values>(
   name: string | undefined,
   unsaved: Values | null,
   onRestore: (values: Values) => void,
-): () => Promise<void> {
+): Draft {
   const userId = useSession(state => state.user?.id);
   const key = name && userId ? memberKey(userId, `draft/${name}`) : null;
   const restore = useEffectEvent(onRestore);
   const edited = useRef(false);
+  const [isRestoring, setRestoring] = useState(key !== null);
 
   useEffect(() => {
     if (key) {
-      storage.getItem(key).then(stored => {
-        if (stored && !edited.current) {
-          restore(JSON.parse(stored) as Values);
-        }
-      }, console.warn);
+      storage
+        .getItem(key)
+        .then(stored => {
+          if (stored) {
+            restore(JSON.parse(stored) as Values);
+          }
+        })
+        .catch(console.warn)
+        .finally(() => setRestoring(false));
     }
   }, [key]);
 
@@ -32,9 +43,12 @@ export function useDraft<Values>(
     }
   }, [key, unsaved]);
 
-  return async () => {
-    if (key) {
-      await storage.removeItem(key);
-    }
+  return {
+    isRestoring,
+    async drop() {
+      if (key) {
+        await storage.removeItem(key);
+      }
+    },
   };
 }

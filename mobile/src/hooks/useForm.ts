@@ -45,6 +45,8 @@ export interface FormStatus {
 export interface Form<Values> extends FormStatus {
   values: Values;
   dirty: boolean;
+  /** Show no fields meanwhile: a stored draft may be about to replace `initial`. */
+  isRestoring: boolean;
   field<Name extends keyof Values & string>(name: Name): Binding<Values[Name]>;
   set(changes: Partial<Values>): void;
 }
@@ -104,7 +106,11 @@ export function useForm<Values extends object, Input>({
     formik.setValues(latest.current);
   }
 
-  const dropDraft = useDraft(draft, dirty ? values : null, set);
+  const { isRestoring, drop: dropDraft } = useDraft(
+    draft,
+    dirty ? values : null,
+    set,
+  );
   useInterruptedForm(formik.initialValues, values, set);
   useLeaveGuard(guard && dirty, { mayLeave: () => saving.current });
 
@@ -124,6 +130,7 @@ export function useForm<Values extends object, Input>({
   return {
     values,
     dirty,
+    isRestoring,
     set,
     error,
     failure: error ? errorText(error) : invalid,

@@ -1,7 +1,7 @@
-import type { Wallet } from '@flight-school/domain/wallet';
+import type { Debtor, Wallet } from '@flight-school/domain/wallet';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { readWallet } from '../services/wallet/walletService';
-import { useRead } from './useRead';
+import { listDebtors, readWallet } from '../services/wallet/walletService';
+import { usePagedRead, useRead } from './useRead';
 import { useUser } from './useUser';
 
 /** The signed-in member's wallet, or that of a member whom they may act for. */
@@ -9,3 +9,7 @@ export function useWallet(userId?: string | null): UseQueryResult<Wallet> {
   const user = useUser();
   return useRead(readWallet(userId ?? user.id));
 }
+
+/** For staff: the first page of members in debt, largest debt first. */
+export const useDebtors = (): Debtor[] | undefined =>
+  usePagedRead(listDebtors()).data;

@@ -1,9 +1,11 @@
 import { pageOf, type Page } from '@flight-school/domain/fields';
 import {
+  debtorSchema,
   hourPackageSchema,
   walletSchema,
   walletTransactionSchema,
   type Adjustment,
+  type Debtor,
   type HourPackage,
   type NewPackage,
   type Wallet,
@@ -20,6 +22,9 @@ export const listTransactions = (
   userId: string,
 ): Call<Page<WalletTransaction>> =>
   get('/wallet/transactions', transactionPageSchema, { userId });
+
+export const listDebtors = (): Call<Page<Debtor>> =>
+  get('/staff/debts', pageOf(debtorSchema));
 
 export const addPackage = (body: NewPackage): Call<HourPackage> =>
   post('/staff/packages', hourPackageSchema, body);

@@ -34,6 +34,7 @@ import {
   type ScreenProps,
 } from '../../navigation/params';
 import { BookingActions, useActions } from './components/BookingActions';
+import { Displacement } from './components/Displacement';
 
 function Facts({ booking }: { booking: BookingDetail }): ReactElement {
   const t = useT();
@@ -113,13 +114,7 @@ function Summary({ booking }: { booking: BookingDetail }): ReactElement {
           <BookingBadges booking={booking} />
         </Row>
       </Box>
-      {booking.displacedBy && (
-        <Banner
-          tone="error"
-          title={t('booking.displaced.title')}
-          message={t(`booking.displaced.${booking.displacedBy}`)}
-        />
-      )}
+      <Displacement booking={booking} date={date} />
       {open && seesMedical && (
         <MedicalWarning userId={booking.userId} date={date} />
       )}

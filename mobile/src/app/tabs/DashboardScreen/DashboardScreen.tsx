@@ -19,6 +19,7 @@ const SHOWN_PATHS = [
   '/bookings',
   '/intro/assigned',
   '/staff/intro-bookings',
+  '/staff/debts',
   '/staff/deletions',
   '/wallet',
   '/documents',

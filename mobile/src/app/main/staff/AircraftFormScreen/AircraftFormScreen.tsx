@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import {
   EmptyState,
+  Banner,
   Field,
   FormScreen,
   Loaded,
@@ -20,6 +21,7 @@ import {
   changeAircraft,
   listFleet,
 } from '../../../../services/admin/adminService';
+import { useSchool } from '../../../../hooks/useSchool';
 import { useT } from '../../../../translation/useT';
 import { changedFields } from '../../../../utils/changedFields';
 import type { ScreenProps } from '../../../navigation/params';
@@ -36,6 +38,7 @@ const BLANK = {
 
 function AircraftForm({ aircraft }: { aircraft?: Aircraft }): ReactElement {
   const t = useT();
+  const { latitude } = useSchool();
   const [initial] = useState<typeof BLANK>(aircraft ?? BLANK);
   const form = useForm({
     initial,
@@ -69,6 +72,9 @@ function AircraftForm({ aircraft }: { aircraft?: Aircraft }): ReactElement {
         detail={t('admin.fleet.introHint')}
         {...form.field('intro')}
       />
+      {form.values.intro && latitude === null && (
+        <Banner message={t('admin.fleet.introAtNight')} />
+      )}
       {aircraft && (
         <SwitchRow
           label={t('admin.fleet.active')}

@@ -29,7 +29,12 @@ export function FleetScreen({
         <ListRow
           caption={type}
           title={registration}
-          detail={t('admin.fleet.perHour', { rate: format.number(hourlyRate) })}
+          detail={t('admin.fleet.perHour', {
+            rate: format.number(
+              hourlyRate,
+              Number.isInteger(hourlyRate) ? 0 : 2,
+            ),
+          })}
           icon={active ? 'airplane' : 'airplane-off'}
           tone={active ? 'teal' : 'neutral'}
           onPress={() => navigation.navigate('EditAircraft', { id })}

@@ -16,10 +16,14 @@ import type { ScreenProps } from '../../../navigation/params';
 const useIntros = (): PagedRead<StaffIntroBooking> =>
   usePagedRead(listIntros(), { refetchInterval: MINUTE_MS });
 
+/** To confirm, to move, or to mark as flown. */
 const waitsForStaff = (
-  { status, start, displaced }: StaffIntroBooking,
+  { status, start, end, displaced }: StaffIntroBooking,
   now: number,
-): boolean => displaced || (status === 'requested' && Date.parse(start) > now);
+): boolean =>
+  displaced ||
+  (status === 'requested' && Date.parse(start) > now) ||
+  (status === 'confirmed' && Date.parse(end) <= now);
 
 export function useWaitingIntroCount(): number | undefined {
   const now = useNow();

@@ -18,7 +18,7 @@ import { useForm } from '../../../../hooks/useForm';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToday } from '../../../../hooks/useNow';
 import { useRead } from '../../../../hooks/useRead';
-import { useWrite } from '../../../../hooks/useWrite';
+import { useSave } from '../../../../hooks/useSave';
 import {
   decideIntro,
   readIntro,
@@ -26,20 +26,17 @@ import {
 } from '../../../../services/intro/introService';
 import { cacheReply } from '../../../../services/queryClient';
 import { useT } from '../../../../translation/useT';
-import { showToast } from '../../../../utils/toast';
-import { useAppNavigation, type ScreenProps } from '../../../navigation/params';
+import type { ScreenProps } from '../../../navigation/params';
 
 function PlanForm({ intro }: { intro: StaffIntroBooking }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const navigation = useAppNavigation();
   const today = useToday();
   const { aircraft, instructors, findInstructor } = useDirectory();
   // Fixed on opening: a colleague's confirmation must refuse this one, not turn it into a move.
   const [verb] = useState<'confirm' | 'move'>(
     intro.status === 'requested' ? 'confirm' : 'move',
   );
-  const save = useWrite((plan: IntroPlan) => decideIntro(intro.id, verb, plan));
 
   const form = useForm({
     initial: {
@@ -53,18 +50,15 @@ function PlanForm({ intro }: { intro: StaffIntroBooking }): ReactElement {
       ...values,
       aircraftId: values.aircraftId ?? undefined,
     }),
-    async onSubmit(plan) {
-      const planned = await save.run(plan);
-      cacheReply(readIntro(intro.id), planned);
-      const isNews = verb === 'confirm' || planned.start !== intro.start;
-      showToast(
+    onSubmit: useSave((plan: IntroPlan) => decideIntro(intro.id, verb, plan), {
+      onSuccess: planned => cacheReply(readIntro(intro.id), planned),
+      toast: planned => [
         format.span(planned),
-        isNews
+        verb === 'confirm' || planned.start !== intro.start
           ? t(`intro.staff.${planned.getsMail ? 'guestMailed' : 'tellGuest'}`)
           : undefined,
-      );
-      navigation.goBack();
-    },
+      ],
+    }),
   });
   const { date, start, aircraftId, instructorId } = form.values;
   const slots = useRead(

@@ -7,6 +7,7 @@ import {
 } from '../../../../components';
 import { useBookingCount } from '../../../../hooks/booking/useBookings';
 import { useUser } from '../../../../hooks/useUser';
+import { useDebtors } from '../../../../hooks/useWallet';
 import type { Tone } from '../../../../styles/palette';
 import { useT } from '../../../../translation/useT';
 import { useDeletionCount } from '../../../main/staff/DeletionsScreen/DeletionsScreen';
@@ -66,6 +67,13 @@ function StaffDuties(): ReactElement {
       tone: 'accent',
       count: useWaitingIntroCount(),
       onPress: () => navigation.navigate('IntroList'),
+    },
+    {
+      title: t('wallet.debtors.title'),
+      icon: 'wallet-outline',
+      tone: 'violet',
+      count: useDebtors()?.length,
+      onPress: () => navigation.navigate('Wallets'),
     },
     {
       title: t('deletion.list.title'),

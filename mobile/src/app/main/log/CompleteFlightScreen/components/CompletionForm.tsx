@@ -7,7 +7,7 @@ import {
 } from '@flight-school/domain/flightLog';
 import { minutesIn, toSpan } from '@flight-school/domain/time';
 import type { ReactElement } from 'react';
-import { Banner, Card, FormScreen } from '../../../../../components';
+import { Banner, Card, FormScreen, Spinner } from '../../../../../components';
 import { useDirectory } from '../../../../../hooks/useDirectory';
 import { useForm } from '../../../../../hooks/useForm';
 import { useFormat } from '../../../../../hooks/useFormat';
@@ -70,6 +70,9 @@ export function CompletionForm({
     (!started && t('booking.errors.not_started')) ||
     (!online && t('log.complete.offline'));
 
+  if (form.isRestoring) {
+    return <Spinner />;
+  }
   return (
     <FormScreen
       form={form}
