@@ -1,5 +1,6 @@
 import type { Aircraft } from '@flight-school/domain/aircraft';
 import { lookup } from '../../db/gather';
+import { statement } from '../../db/statement';
 import { found } from '../../refusal';
 import type { View } from '../../services';
 import type { AircraftRow } from './tables';
@@ -19,12 +20,10 @@ export async function getAircraft({ db }: View, id: string): Promise<Aircraft> {
   return toAircraft(found(row, 'aircraft'));
 }
 
+const selectFleet = statement(db =>
+  db.selectFrom('aircraft').selectAll().orderBy('type').orderBy('registration'),
+);
+
 export async function listAircraft({ db }: View): Promise<Aircraft[]> {
-  const rows = await db
-    .selectFrom('aircraft')
-    .selectAll()
-    .orderBy('type')
-    .orderBy('registration')
-    .execute();
-  return rows.map(toAircraft);
+  return (await selectFleet.all(db, {})).map(toAircraft);
 }

@@ -48,17 +48,26 @@ export const getIntro = async (
 ): Promise<IntroBookingRow> =>
   found(await findIntro(view, 'id', id), 'introductory flight');
 
+type Plan = Pick<
+  IntroBookingRow,
+  'start' | 'end' | 'aircraftId' | 'instructorId' | 'status' | 'cancelledBy'
+>;
+
+const updateIntro = statement((db, row: IntroBookingRow) => {
+  const { id, start, end, aircraftId, instructorId, status, cancelledBy } = row;
+  return db
+    .updateTable('introBookings')
+    .set({ start, end, aircraftId, instructorId, status, cancelledBy })
+    .where('id', '=', id);
+});
+
 export async function changeIntro(
   unit: Unit,
   row: IntroBookingRow,
-  changes: Partial<IntroBookingRow>,
+  changes: Partial<Plan>,
 ): Promise<IntroBookingRow> {
-  await unit.db
-    .updateTable('introBookings')
-    .set(changes)
-    .where('id', '=', row.id)
-    .execute();
   const changed = { ...row, ...changes };
+  await updateIntro.run(unit.db, changed);
   await tellInstructors(unit, row, changed);
   await tellGuest(unit, row, changed);
   return changed;
