@@ -49,6 +49,7 @@ test('a sale typed again after a lost reply and a restart counts once', async ({
 
   await sell(page, pilot);
   await sell(page, student, 'Do not add');
+  await see(page, 'Nothing was added');
   expect(await balance()).toBe(660);
 
   await sell(page, student);

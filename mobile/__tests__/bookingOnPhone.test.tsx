@@ -64,7 +64,9 @@ describe('a booking whose answer is lost', () => {
     await press('15:00', 'radio');
     await press('Book');
 
-    await screen.findByText(/earlier attempt was saved/);
+    await screen.findByText(/An entry with other details was saved/);
+    await press('Do not add');
+    await screen.findByText(/Only your earlier entry is saved/);
     expect(await listBookings()).toHaveLength(1);
   });
 

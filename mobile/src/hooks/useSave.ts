@@ -1,4 +1,5 @@
 import type { Call } from '../services/api';
+import { wasSavedEarlier } from '../services/writeOnce';
 import { useT } from '../translation/useT';
 import { showToast } from '../utils/toast';
 import { useClose } from './useClose';
@@ -19,7 +20,11 @@ export function useSave<Reply, Input>(
   const write = useWrite(toCall, options);
   return async input => {
     const reply = await write.run(input);
-    showToast(...(toast?.(reply, input) ?? [t('common.saved')]));
+    if (wasSavedEarlier(reply)) {
+      showToast(t('common.repeat.title'), t('common.repeat.kept'));
+    } else {
+      showToast(...(toast?.(reply, input) ?? [t('common.saved')]));
+    }
     close();
   };
 }

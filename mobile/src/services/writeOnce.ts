@@ -16,6 +16,12 @@ interface Attempt {
 /** One form's or button's attempts that may or may not have taken effect, by path. */
 export type Unsettled = Map<string, Attempt>;
 
+const earlierReplies = new WeakSet<object>();
+
+/** True for the record of an earlier attempt, which the user chose not to add again. */
+export const wasSavedEarlier = (reply: unknown): boolean =>
+  earlierReplies.has(reply as object);
+
 /** Sets a value or a state. Only an unchanged retry has the same key. */
 async function change<Reply>(
   call: Call<Reply>,
@@ -81,11 +87,15 @@ async function add<Reply>(
     const isSame = code === 'already_saved';
     if (isSame || code === 'key_reused') {
       const isWanted = await wantsAnother(savedAt, isSame);
-      const first =
-        isSame && !isWanted && (await send(call, { idempotencyKey: key }));
+      if (isSame && !isWanted) {
+        const first = await send(call, { idempotencyKey: key });
+        earlierReplies.add(first as object);
+        await settle();
+        return first;
+      }
       await settle();
-      if (first || isWanted) {
-        return first || add(call, unsettled);
+      if (isWanted) {
+        return add(call, unsettled);
       }
     } else if (code === 'reply_erased' || (isRefusal(error) && !earlierKey)) {
       // Any other refusal of a retry says nothing of the attempt before it.
