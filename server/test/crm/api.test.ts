@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { entitySchema } from '@flight-school/domain/crmRecords';
 import { expect, test } from 'vitest';
+import secondContact from '../../src/db/migrations/029-crm-second-contact';
+import { fromSql } from '../../src/db/migrations/migration';
 import {
   findRecordsByContact,
   linkIntroLead,
@@ -204,19 +206,32 @@ onBothEngines('the sync API', open => {
     );
   });
 
-  test('a record with an address and a number is found by either', async () => {
+  test('a record with an address and a number is found by either, also if it was stored before that was so', async () => {
     const rig = await openRig(open);
     const contact = 'Jan_Kot@mail.example, +48 600 100 200';
     rig.crm.add('lead', aLead({ contact }));
     rig.crm.add('lead', aLead({ contact: 'jan-kot@mail.example, 700100200' }));
     await rig.poll();
-    const view = await rig.school.services.view();
-
-    for (const sought of ['jan_kot@mail.example', '600-100-200']) {
-      expect(await findRecordsByContact(view, [sought])).toMatchObject([
-        { contact },
-      ]);
+    const { database, view } = rig.school.services;
+    const found = async sought =>
+      (await findRecordsByContact(await view(), [sought])).map(
+        record => record.contact,
+      );
+    async function expectToFindIt() {
+      expect(await found('jan_kot@mail.example')).toEqual([contact]);
+      expect(await found('600-100-200')).toEqual([contact]);
     }
+    await expectToFindIt();
+
+    await database.write(async db => {
+      await fromSql(`
+        drop index crm_records_by_second_contact;
+        alter table "crmRecords" drop column "secondHint";
+        update "crmRecords" set "contactHint" = 'all of the text'
+      `)(db, database.engine);
+      await secondContact(db, database.engine);
+    });
+    await expectToFindIt();
   });
 });
 

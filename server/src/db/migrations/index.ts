@@ -17,6 +17,7 @@ import guestMail from './020-guest-mail';
 import crmKeys from './021-crm-keys';
 import leavers from './022-leavers';
 import occupancyByStep from './023-occupancy-by-step';
+import crmSecondContact from './029-crm-second-contact';
 import type { Migration } from './migration';
 
 /** In order. A released migration never changes; add another. */
@@ -40,4 +41,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '021-crm-keys': crmKeys,
   '022-leavers': leavers,
   '023-occupancy-by-step': occupancyByStep,
+  '029-crm-second-contact': crmSecondContact,
 };

@@ -1,8 +1,7 @@
-import type { Feed } from '@flight-school/domain/crmSync';
 import { dateIn, DAY_MS } from '@flight-school/domain/time';
 import { statement } from '../../db/statement';
 import type { View } from '../../services';
-import { SHOWN_COLUMNS, toRecord } from './records/rows';
+import { recordJson, SHOWN_COLUMNS } from './records/rows';
 import { readState } from './state';
 
 const PAGE_SIZE = 1000;
@@ -18,11 +17,11 @@ const selectAfter = statement((db, { after }: { after: number }) =>
     .limit(PAGE_SIZE + 1),
 );
 
-/** Each record that changed after `cursor`, once, as it is now. */
-export async function readFeed(
+/** Each record that changed after `cursor`, once, as it is now: a `Feed`, in JSON. */
+export async function readFeedJson(
   { db, now, school }: View,
   cursor = '',
-): Promise<Feed> {
+): Promise<string> {
   const state = await readState(db);
   const day = Math.floor(now / DAY_MS);
   const [, feedId, seq, issuedOn] = /^(\w*)\.(\d+)\.(\d+)$/.exec(cursor) ?? [];
@@ -35,14 +34,11 @@ export async function readFeed(
   const rows = await selectAfter.all(db, { after });
   const page = rows.slice(0, PAGE_SIZE);
   const today = dateIn(now, school.timeZone);
-  return {
-    changes: page.map(row => ({
-      entity: row.entity,
-      recordId: row.id,
-      record: toRecord(row, today),
-    })),
-    cursor: `${state.feedId}.${page.at(-1)?.seq ?? after}.${day}`,
-    more: rows.length > page.length,
-    reset,
-  };
+  const changes = page.map(
+    row =>
+      `{"entity":"${row.entity}","recordId":"${row.id}","record":${recordJson(row, today)}}`,
+  );
+  const next = `${state.feedId}.${page.at(-1)?.seq ?? after}.${day}`;
+  const more = rows.length > page.length;
+  return `{"changes":[${changes.join()}],"cursor":"${next}","more":${more},"reset":${reset}}`;
 }

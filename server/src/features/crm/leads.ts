@@ -6,18 +6,13 @@ import {
 } from '@flight-school/domain/crmRecords';
 import type { Unit, View } from '../../services';
 import { contactHint, normaliseContact } from '../people/contact';
+import { contactsIn } from './records/contacts';
 import { Dossier } from './records/dossier';
 import { loadDossiers, saveDossiers } from './records/dossierStore';
 import { SHOWN_COLUMNS, toRecord } from './records/rows';
 
 export type ContactRecord =
   ({ entity: 'client' } & Client) | ({ entity: 'lead' } & Lead);
-
-/** A CRM's record may hold an address and a number in one contact, and its hint is then all that text. */
-function patternFor(contact: string): string {
-  const hint = contactHint(contact);
-  return `%${contact.includes('@') ? hint : [...hint].join('%')}%`;
-}
 
 /** The clients and leads with one of these contacts, however it is spelled; last changed first. */
 export async function findRecordsByContact(
@@ -30,23 +25,17 @@ export async function findRecordsByContact(
   if (wanted.length === 0) {
     return [];
   }
+  const hints = wanted.map(contactHint);
   const rows = await db
     .selectFrom('crmRecords')
     .select(SHOWN_COLUMNS)
-    .where('contactHint', 'is not', null)
-    .where(is =>
-      is.or(
-        wanted.map(contact => is('contactHint', 'like', patternFor(contact))),
-      ),
-    )
+    .where(is => is('contactHint', 'in', hints).or('secondHint', 'in', hints))
     .orderBy('seq', 'desc')
     .execute();
   return rows
     .map(row => ({ entity: row.entity, ...toRecord(row, '') }) as ContactRecord)
     .filter(({ contact }) =>
-      contact
-        .split(',')
-        .some(part => wanted.includes(normalise(part.trim()) ?? '')),
+      contactsIn(contact).some(part => wanted.includes(normalise(part) ?? '')),
     );
 }
 

@@ -13,10 +13,11 @@ import type { FastifyRequest } from 'fastify';
 import { tokenOf } from '../../http/access';
 import type { Api, Feature } from '../../http/api';
 import { repeatWhileServing } from '../../http/jobs';
+import { sendJson } from '../../http/sendJson';
 import type { Services, Unit } from '../../services';
 import { requireStillSignedIn } from '../auth/sessions';
 import { chooseConnector, createCrmSync, type CrmSync } from './crmSync';
-import { readFeed } from './feed';
+import { readFeedJson } from './feed';
 import { crmUnreachable, resolveHalt } from './halt';
 import { takePollTurn } from './inbound/reader';
 import { acceptEdits, discardEdits, retryEdits } from './outbox/intake';
@@ -70,15 +71,14 @@ function addEditRoutes(api: Api, services: Services, sync: CrmSync): void {
   api.get(
     '/staff/sync',
     {
-      // The records were checked on their way in, and checking a full page again doubles its time.
-      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Records that changed after a cursor',
         querystring: feedQuerySchema,
         response: { 200: feedSchema },
       },
     },
-    async ({ query }) => readFeed(await services.view(), query.cursor),
+    async ({ query }, reply) =>
+      sendJson(reply, await readFeedJson(await services.view(), query.cursor)),
   );
 
   function addEditAction(

@@ -21,6 +21,7 @@ export interface RecordRow extends Schedule {
   shown: string | null;
   syncState: SyncState;
   contactHint: string | null;
+  secondHint: string | null;
   seq: number;
   updatedAt: number;
 }

@@ -14,17 +14,13 @@ import {
   pieceSchema,
   savedQuestionsSchema,
 } from '@flight-school/domain/questions';
-import type { FastifyReply } from 'fastify';
 import type { Feature } from '../../http/api';
+import { sendJson } from '../../http/sendJson';
 import { getAttempt, listAttempts, saveAttempt } from './attempts';
 import { readBank, readPieceJson } from './bank';
 import { changeFlags, listSaved } from './flags';
 
 const MAX_ATTEMPT_BYTES = 1024 * 1024;
-
-function sendJson(reply: FastifyReply, json: string): void {
-  reply.type('application/json; charset=utf-8').send(json);
-}
 
 export const theoryRoutes: Feature = (api, services) => {
   api.get(

@@ -4,8 +4,8 @@ import {
 } from '@flight-school/domain/crmInvoices';
 import type { StaffRecord } from '@flight-school/domain/crmRecords';
 import { toIso } from '@flight-school/domain/time';
-import { contactHint } from '../../people/contact';
 import type { EditRow, RecordRow } from '../tables';
+import { hintsOf } from './contacts';
 import { Dossier, isOpenEdit, type StoredEdit } from './dossier';
 
 const toJson = (value: object | null): string | null =>
@@ -43,6 +43,7 @@ export function recordColumns(
 ): Omit<RecordRow, 'seq' | 'updatedAt'> {
   const { record, schedule, shown, syncState } = dossier;
   const isBusy = dossier.hasWork || schedule.leaseToken !== null;
+  const { contactHint, secondHint } = hintsOf(String(shown?.contact ?? ''));
   // Spelled out, because a first sync runs this for every record and spreading is slow.
   return {
     id: record.id,
@@ -58,7 +59,8 @@ export function recordColumns(
     cleaned: JSON.stringify(record.cleaned),
     shown: toJson(shown),
     syncState,
-    contactHint: contactHint(String(shown?.contact ?? '')) || null,
+    contactHint,
+    secondHint,
     dueAt: isBusy ? schedule.dueAt : null,
   };
 }
@@ -85,19 +87,26 @@ export const SHOWN_COLUMNS = [
   'updatedAt',
 ] as const;
 
-/** The record as phones get it; null once removed. */
-export function toRecord(
-  row: Pick<RecordRow, (typeof SHOWN_COLUMNS)[number]>,
-  today: string,
-): StaffRecord | null {
-  if (row.shown === null) {
-    return null;
-  }
-  const { id, crmId, syncState } = row;
-  const { amountMinor, ...values } = JSON.parse(row.shown);
-  if (row.entity === 'invoice') {
-    values.amount = fromMinorUnits(amountMinor, values.currency);
-    values.status = invoiceStatusOn(values, today);
-  }
-  return { id, crmId, syncState, updatedAt: toIso(row.updatedAt), ...values };
+type ShownRow = Pick<RecordRow, (typeof SHOWN_COLUMNS)[number]>;
+
+function invoiceJson(shown: string, today: string): string {
+  const { amountMinor, ...values } = JSON.parse(shown);
+  values.amount = fromMinorUnits(amountMinor, values.currency);
+  values.status = invoiceStatusOn(values, today);
+  return JSON.stringify(values);
 }
+
+/** The record as phones get it; null once removed. Its values are stored as JSON, and go out unparsed. */
+export function recordJson(row: ShownRow, today: string): string {
+  const { id, crmId, syncState, shown } = row;
+  if (shown === null) {
+    return 'null';
+  }
+  const values = row.entity === 'invoice' ? invoiceJson(shown, today) : shown;
+  const sync = `"syncState":"${syncState}","updatedAt":"${toIso(row.updatedAt)}"`;
+  // Our ids are UUIDs, so only the CRM's needs escaping.
+  return `{"id":"${id}","crmId":${JSON.stringify(crmId)},${sync},${values.slice(1)}`;
+}
+
+export const toRecord = (row: ShownRow, today: string): StaffRecord | null =>
+  JSON.parse(recordJson(row, today));
