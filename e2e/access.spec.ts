@@ -27,7 +27,7 @@ test('acceptance 10: a student is refused the staff routes and has no staff tab'
   await expectAccessible(page);
   expect((await student.get('/staff/users')).status).toBe(403);
 
-  await page.getByRole('button', { name: 'Go to the start' }).click();
+  await page.getByRole('button', { name: 'Go to the dashboard' }).click();
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toHaveAttribute(
     'aria-selected',
     'true',
@@ -47,7 +47,7 @@ test('a demotion closes the staff screens at the next request', async ({
   });
   await page.getByRole('searchbox').fill('Test');
   await expect(page.getByText('Access refused')).toBeVisible();
-  await page.getByRole('button', { name: 'Go to the start' }).click();
+  await page.getByRole('button', { name: 'Go to the dashboard' }).click();
   await expect(page.getByRole('tab', { name: 'Students' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Staff' })).toHaveCount(0);
 });

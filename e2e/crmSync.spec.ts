@@ -247,7 +247,7 @@ test('a mass loss in the CRM halts the sync until staff decide', async ({
     page.getByText('vanished from the CRM at once (60)'),
   ).toBeVisible();
   await button(page, 'Keep the records').click();
-  await button(page.getByRole('dialog'), 'Yes').click();
+  await button(page.getByRole('dialog'), 'Keep').click();
   await expect(button(page, 'Keep the records')).toBeHidden();
   await expect.poll(() => crm.all('lead').length).toBe(60);
 });

@@ -60,6 +60,9 @@ test('staff add a package, which pays off debt', async ({
   await expect(fact(page, 'Balance')).toContainText('1 h 40 min');
   await expect(button(page, /Debt of 20 min paid/)).toHaveCount(1);
   expect(await balance()).toBe(100);
+
+  await button(page, 'Back').click();
+  await expect(button(page, student.name)).toContainText('1 h 40 min');
 });
 
 test('staff extend an expired package and adjust it with a reason', async ({

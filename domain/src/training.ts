@@ -34,6 +34,8 @@ export type Training = z.infer<typeof trainingSchema>;
 
 export const traineeSchema = memberSchema.extend({
   exercisesCompleted: z.number(),
+  /** Absent from a list that an earlier release stored. */
+  balanceMin: z.number().optional(),
 });
 export type Trainee = z.infer<typeof traineeSchema>;
 

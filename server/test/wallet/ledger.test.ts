@@ -41,6 +41,26 @@ onBothEngines('the ledger', openSchool => {
     });
   });
 
+  test('the list of members gives each balance, less what expired or is owed', async () => {
+    const { staff, student, instructor, sell, fly, day } = await emptyWallets();
+    const balances = async () =>
+      Object.fromEntries(
+        (await staff.ok.get('/training/students')).items.map(member => [
+          member.id,
+          member.balanceMin,
+        ]),
+      );
+    await sell(student, 500, { purchasedAt: day(-90), expiresOn: day(-1) });
+    await sell(student, 60);
+    expect(await balances()).toMatchObject({
+      [student.id]: 60,
+      [instructor.id]: 0,
+    });
+
+    await fly(80);
+    expect(await balances()).toMatchObject({ [student.id]: -20 });
+  });
+
   test("a flight completed late is paid by what was valid on the flight's date", async () => {
     const { student, instructor, sell, lesson, clock, day } =
       await emptyWallets();

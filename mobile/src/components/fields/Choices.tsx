@@ -1,10 +1,11 @@
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { MAX_FONT_SCALE } from '../../styles/largeText';
 import { spacing } from '../../styles/spacing';
 import type { Option } from '../modals/OptionsDialog';
 import { Box, Row } from '../ui/Box';
 import { Tappable } from '../ui/Tappable';
-import { MAX_FONT_SCALE, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface ChoiceProps<Value> extends FieldProps {
@@ -36,6 +37,7 @@ export function Segmented<Value>({
         role="radiogroup"
         aria-label={field.label}
         flexDirection="row"
+        flexWrap="wrap"
         borderWidth={1}
         borderRadius="control"
         borderColor={field.error ? 'error' : 'border'}
@@ -61,7 +63,6 @@ export function Segmented<Value>({
                 variant="smallLabel"
                 textAlign="center"
                 color={chosen ? 'onFill' : 'muted'}
-                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </Text>

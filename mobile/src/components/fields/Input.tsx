@@ -6,9 +6,9 @@ import {
   type TextStyle,
 } from 'react-native';
 import { usePreferences } from '../../store/preferences';
+import { MAX_FONT_SCALE } from '../../styles/largeText';
 import { fonts, type Theme } from '../../styles/theme';
 import { useColors, useStyles } from '../../styles/useStyles';
-import { MAX_FONT_SCALE } from '../ui/Text';
 import { InputBox } from './FieldFrame';
 
 export interface InputProps extends Omit<TextInputProps, 'onChange' | 'style'> {

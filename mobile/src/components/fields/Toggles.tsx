@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { hasLargeText } from '../../styles/largeText';
 import type { Tone } from '../../styles/palette';
 import { Box, outlined } from '../ui/Box';
 import { Icon, IconTile, type IconName } from '../ui/Icon';
@@ -46,7 +47,7 @@ export function SwitchRow({
       gap="s"
     >
       <Box {...line}>
-        {icon && <IconTile name={icon} tone={tone} />}
+        {icon && !hasLargeText() && <IconTile name={icon} tone={tone} />}
         <Text variant="label" flex={1}>
           {label}
         </Text>

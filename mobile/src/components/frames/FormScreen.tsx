@@ -1,5 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { FormStatus } from '../../hooks/useForm';
+import { hasLargeText } from '../../styles/largeText';
+import { spacing } from '../../styles/spacing';
 import { useT } from '../../translation/useT';
 import { Banner } from '../ui/Banner';
 import { Button, type ButtonProps } from '../ui/Button';
@@ -15,6 +18,12 @@ interface FormScreenProps extends FrameProps {
   children: ReactNode;
 }
 
+// In large text, notices over the button could leave the fields no room.
+const styles = StyleSheet.create({
+  notices: { maxHeight: 160 },
+  noticeList: { gap: spacing.s },
+});
+
 /** Fields that scroll over a pinned Save button, with the reason for a failed save. */
 export function FormScreen({
   form,
@@ -24,16 +33,31 @@ export function FormScreen({
   ...screen
 }: FormScreenProps): ReactElement {
   const t = useT();
+  const notices = (
+    <>
+      {form.failure && !hideFailure ? (
+        <Banner tone="error" message={form.failure} />
+      ) : null}
+      {footer}
+    </>
+  );
   return (
     <Screen
       {...screen}
       refusals={form.refusals}
       footer={
         <>
-          {form.failure && !hideFailure ? (
-            <Banner tone="error" message={form.failure} />
-          ) : null}
-          {footer}
+          {hasLargeText() ? (
+            <ScrollView
+              style={styles.notices}
+              contentContainerStyle={styles.noticeList}
+              keyboardShouldPersistTaps="handled"
+            >
+              {notices}
+            </ScrollView>
+          ) : (
+            notices
+          )}
           <Button
             label={t('common.save')}
             busy={form.isSubmitting}

@@ -7,9 +7,9 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
-  useWindowDimensions,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hasLargeText } from '../../styles/largeText';
 import type { Tone } from '../../styles/palette';
 import { spacing } from '../../styles/spacing';
 import { useT } from '../../translation/useT';
@@ -37,8 +37,6 @@ interface DialogProps {
 const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 
 const MAX_WIDTH = 344;
-/** With larger text, two labels no longer fit side by side. */
-const STACK_FROM_FONT_SCALE = 1.2;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -60,7 +58,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const t = useT();
   const { top, bottom } = useSafeAreaInsets();
-  const stacked = useWindowDimensions().fontScale >= STACK_FROM_FONT_SCALE;
+  const stacked = hasLargeText();
   // A keyboard left open by the form beneath would cover the dialog's foot.
   useEffect(() => Keyboard.dismiss(), []);
   const textAlign = actions ? 'center' : 'left';

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { hasLargeText } from '../../styles/largeText';
 import type { Tone } from '../../styles/palette';
 import { Box, outlined, Row } from './Box';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -30,7 +31,7 @@ export function Card({
     <>
       {title !== undefined && (
         <Row>
-          {icon && (
+          {icon && !hasLargeText() && (
             <Box alignSelf="flex-start">
               <IconTile name={icon} tone={tone} />
             </Box>

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { hasLargeText } from '../../styles/largeText';
 import type { Color, Tone } from '../../styles/palette';
 import { Box, Row } from './Box';
 import { IconTile, type IconName } from './Icon';
@@ -86,7 +87,9 @@ export function ListRow({
         ) : null}
       </Box>
       {right}
-      {icon && <IconTile round name={icon} tone={tone} size={36} />}
+      {icon && !hasLargeText() && (
+        <IconTile round name={icon} tone={tone} size={36} />
+      )}
     </>
   );
   return (

@@ -12,6 +12,7 @@ import { statement } from '../../db/statement';
 import type { View } from '../../services';
 import { listMembersFor } from '../people/lists';
 import { toUser } from '../people/users';
+import { readBalances } from '../wallet/balances';
 
 const selectProgress = statement((db, { userId }: { userId: string }) =>
   db
@@ -92,14 +93,12 @@ export async function listTrainees(
   if (items.length === 0) {
     return { items: [], nextCursor };
   }
+  const ids = items.map(member => member.id);
+  const balanceOf = await readBalances(view, ids);
   const counts = await view.db
     .selectFrom('exerciseProgress')
     .select(eb => ['userId', eb.fn.countAll<number>().as('completed')])
-    .where(
-      'userId',
-      'in',
-      items.map(member => member.id),
-    )
+    .where('userId', 'in', ids)
     .where('status', '=', 'completed')
     .groupBy('userId')
     .execute();
@@ -108,6 +107,7 @@ export async function listTrainees(
     items: items.map(member => ({
       ...member,
       exercisesCompleted: completedBy.get(member.id) ?? 0,
+      balanceMin: balanceOf(member.id),
     })),
     nextCursor,
   };

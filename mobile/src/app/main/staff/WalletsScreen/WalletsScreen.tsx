@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Badge, Box, ListRow, Section, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
 import { useDebtors } from '../../../../hooks/useWallet';
 import { useT } from '../../../../translation/useT';
 import type { ScreenProps } from '../../../navigation/params';
@@ -9,6 +10,7 @@ export function WalletsScreen({
   navigation,
 }: ScreenProps<'Wallets'>): ReactElement {
   const t = useT();
+  const { duration } = useFormat();
   const debtors = useDebtors() ?? [];
   const open = (userId: string): void =>
     navigation.navigate('MemberWallet', { userId });
@@ -42,12 +44,12 @@ export function WalletsScreen({
           </Box>
         )
       }
-      renderMember={({ id, name, role }) => (
+      renderMember={({ id, name, role, balanceMin }) => (
         <ListRow
           caption={t(`common.roles.${role}`)}
           title={name}
-          icon="wallet-outline"
-          tone="violet"
+          amount={balanceMin === undefined ? undefined : duration(balanceMin)}
+          amountColor={(balanceMin ?? 0) < 0 ? 'error' : 'text'}
           onPress={() => open(id)}
         />
       )}

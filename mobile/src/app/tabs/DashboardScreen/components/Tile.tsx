@@ -31,7 +31,7 @@ export function Tile({
   return (
     <Tappable {...outlined} flex={1} padding="m" gap="s" onPress={onPress}>
       <Row gap="s">
-        <IconTile name={icon} tone={tone} size={28} />
+        <IconTile name={icon} tone={tone} size={24} />
         <Text variant="caption" flex={1}>
           {label}
         </Text>

@@ -40,7 +40,7 @@ function Report({
         </Text>
       </Box>
       <Row gap="s" flexWrap="wrap" justifyContent="space-between">
-        <Text variant="caption">
+        <Text variant="caption" flexShrink={1}>
           {t(`dashboard.weather.${cached ? 'cached' : 'observed'}`, {
             time: (stale ? format.dateTime : format.time)(metar.observedAt),
             age: format.age(metar.observedAt, now),

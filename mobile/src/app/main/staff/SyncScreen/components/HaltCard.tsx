@@ -13,9 +13,9 @@ export function HaltCard({ halt }: { halt: Halt }): ReactElement {
 
   async function resolve(choice: HaltChoice): Promise<void> {
     const agreed = await askToConfirm({
-      title: t(`crm.halt.${choice}`),
+      title: t(`crm.halt.${choice}Question`),
       message: t(`crm.halt.${choice}Message`, { missing: count }),
-      confirmLabel: t('common.yes'),
+      confirmLabel: t(`crm.halt.${choice}Confirm`),
       destructive: choice === 'remove',
     });
     if (agreed) {
