@@ -10,8 +10,6 @@ type Content<Data> = ReactNode | ((data: Data) => ReactNode);
 interface ScreenProps<Data> extends Omit<FrameProps, 'footer'> {
   /** Its loading, failure and age are shown, and content waits for its data. */
   query?: Read<Data>;
-  /** False gives the content the whole area, unpadded. */
-  scroll?: boolean;
   /** Each rise scrolls to the first field with an error. */
   refusals?: number;
   footer?: Content<Data>;
@@ -24,7 +22,6 @@ const styles = StyleSheet.create({
 
 export function Screen<Data = undefined>({
   query,
-  scroll = true,
   refusals = 0,
   footer,
   children,
@@ -45,18 +42,14 @@ export function Screen<Data = undefined>({
 
   return (
     <Frame {...frame} query={query} footer={render(footer)}>
-      {scroll ? (
-        <ScrollView
-          {...scrolling}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={query && pullToRefresh}
-        >
-          <ShownErrors value={errors}>{render(children)}</ShownErrors>
-        </ScrollView>
-      ) : (
-        render(children)
-      )}
+      <ScrollView
+        {...scrolling}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={query && pullToRefresh}
+      >
+        <ShownErrors value={errors}>{render(children)}</ShownErrors>
+      </ScrollView>
     </Frame>
   );
 }
