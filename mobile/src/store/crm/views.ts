@@ -5,6 +5,7 @@ import type {
   StaffRecord,
 } from '@flight-school/domain/crmRecords';
 import type { Failure } from '@flight-school/domain/crmSync';
+import { addToGroup } from '@flight-school/domain/lists';
 import { isUnsent, type QueueEntry } from './editQueue';
 import type { Records } from './recordCache';
 
@@ -33,14 +34,7 @@ type Group = [QueueEntry, ...QueueEntry[]];
 
 function groupByRecord(entries: QueueEntry[]): Group[] {
   const groups = new Map<string, Group>();
-  for (const entry of entries) {
-    const group = groups.get(entry.edit.recordId);
-    if (group) {
-      group.push(entry);
-    } else {
-      groups.set(entry.edit.recordId, [entry]);
-    }
-  }
+  entries.forEach(entry => addToGroup(groups, entry.edit.recordId, entry));
   return [...groups.values()];
 }
 

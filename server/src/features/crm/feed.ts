@@ -4,7 +4,8 @@ import type { View } from '../../services';
 import { recordJson, SHOWN_COLUMNS } from './records/rows';
 import { readState } from './state';
 
-const PAGE_SIZE = 1000;
+/** Few enough that no other request waits long behind a page. */
+const PAGE_SIZE = 500;
 /** A phone away for longer starts afresh, which also mends whatever its copy has suffered. */
 const CURSOR_LIFE_DAYS = 14;
 
