@@ -40,7 +40,7 @@ for (const { version, now, phones, schoolFrom } of listReleases()) {
       await expect(fact(page, 'Balance')).toContainText('9 h 20 min');
       for (const [path, name] of [
         ['calendar?date=2030-06-07', /^SP-.*Yours, 12:00–13:00/],
-        ['log', /Good.*55\smin/],
+        ['log', /55\smin.*Good/],
         ['documents', /^Open the file: Medical/],
         ['theory', /Meteorology/],
       ]) {
