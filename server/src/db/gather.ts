@@ -1,54 +1,72 @@
 import DataLoader from 'dataloader';
-import { sql, type Compilable, type RawBuilder } from 'kysely';
+import { sql, type Compilable, type Expression, type RawBuilder } from 'kysely';
 import { linkOf } from './engine';
 import { statement } from './statement';
 import type { Db, Tables } from './tables';
 
 export type Gathered<Call, Result> = (db: Db, call: Call) => Promise<Result>;
 
+const latestRuns = new WeakMap<Db, Promise<unknown>>();
+
+/**
+ * Requests arrive in separate events, so they get one turn of the event loop.
+ * Writes side by side wait for the query in flight, which keeps them in step.
+ */
+function whenAllHaveAsked(db: Db, dispatch: () => void): void {
+  if (linkOf(db).shared) {
+    setImmediate(dispatch);
+  } else {
+    Promise.allSettled([latestRuns.get(db)]).then(() =>
+      process.nextTick(dispatch),
+    );
+  }
+}
+
 /** Calls made on one connection at the same moment reach `runAll` together. */
 export function gathered<Call, Result>(
   runAll: (db: Db, calls: readonly Call[]) => Promise<Result[]>,
 ): Gathered<Call, Result> {
   const loaders = new WeakMap<Db, DataLoader<Call, Result>>();
-  return (db, call) => {
-    let loader = loaders.get(db);
-    if (!loader) {
-      loader = new DataLoader(calls => runAll(db, calls), {
+  const loaderFor = (db: Db): DataLoader<Call, Result> =>
+    new DataLoader(
+      calls => {
+        const run = runAll(db, calls);
+        latestRuns.set(db, run);
+        return run;
+      },
+      {
         cache: false,
-        // Requests arrive in separate events; writes side by side move in step.
-        batchScheduleFn: linkOf(db).shared ? setImmediate : undefined,
-      });
-      loaders.set(db, loader);
-    }
+        batchScheduleFn: dispatch => whenAllHaveAsked(db, dispatch),
+      },
+    );
+  return (db, call) => {
+    const loader = loaders.get(db) ?? loaderFor(db);
+    loaders.set(db, loader);
     return loader.load(call);
   };
 }
 
-/**
- * Finds the rows whose `key` has a value, in one query for all who ask at that
- * moment. `build` selects `key`, and filters on `isWanted`.
- */
-export function lookup<Key extends string, Row extends Record<Key, string>>(
-  key: Key,
-  build: (db: Db, isWanted: RawBuilder<boolean>) => Compilable<Row>,
+/** Finds rows by one key. PostgreSQL gets the keys of one moment in one round trip. */
+export function lookup<Row>(
+  build: (db: Db, key: Expression<string>) => Compilable<Row> & Expression<Row>,
 ): Gathered<string, Row[]> {
-  const column = sql.ref(key);
-  const select = statement((db, { keys }: { keys: unknown }) =>
-    build(
-      db,
-      linkOf(db).engine === 'sqlite'
-        ? sql`${column} in (select value from json_each(${keys}))`
-        : // The subquery hides the list's length, so that one plan is kept.
-          sql`${column} = any(array(select unnest(${keys}::text[])))`,
-    ),
+  const selectOne = statement((db, { key }: { key: string }) =>
+    build(db, sql.val(key)),
   );
-  return gathered(async (db, keys) => {
-    const rows = await select.all(db, {
-      keys: linkOf(db).engine === 'sqlite' ? JSON.stringify(keys) : keys,
-    });
-    return keys.map(wanted => rows.filter(row => row[key] === wanted));
-  });
+  const selectMany = statement((db, { keys }: { keys: readonly string[] }) => ({
+    compile: () =>
+      sql<{ rows: Row[] | null }>`
+        select (select json_agg(found) from ${build(db, sql.ref('wanted.key'))} found) as rows
+        from unnest(${keys}::text[]) with ordinality wanted (key, place)
+        order by place`.compile(db),
+  }));
+  const selectWithOthers = gathered<string, Row[]>(async (db, keys) =>
+    (await selectMany.all(db, { keys })).map(({ rows }) => rows ?? []),
+  );
+  return (db, key) =>
+    linkOf(db).engine === 'sqlite'
+      ? selectOne.all(db, { key })
+      : selectWithOthers(db, key);
 }
 
 type ColumnTypes<Row> = Record<keyof Row & string, 'text' | 'bigint'>;

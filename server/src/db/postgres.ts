@@ -70,10 +70,14 @@ export function openPostgres(connectionString: string): Engine {
   pool.on('error', ignoreDrop);
   pool.on('connect', client => client.on('error', ignoreDrop));
 
+  const builders = new WeakMap<pg.PoolClient, Db>();
+
   async function begin(opening: string): Promise<Transaction> {
     const client = await pool.connect().catch(explainOutage);
+    const db = builders.get(client) ?? queryBuilderFor(client);
+    builders.set(client, db);
     const transaction: Transaction = {
-      db: queryBuilderFor(client),
+      db,
       execute: async script => {
         await client.query(script).catch(explainOutage);
       },

@@ -17,12 +17,18 @@ export const REPLY_TEXT: FreeText = {
       : reply,
 };
 
-/** Drops the replies stored for the member with this id, and blanks others that hold the id. */
+export async function dropRepliesTo(
+  { db }: Unit,
+  userId: string,
+): Promise<void> {
+  await db.deleteFrom('storedReplies').where('userId', '=', userId).execute();
+}
+
+/** Blanks the replies that hold this record's id. */
 export async function eraseRepliesAbout(
   { db }: Unit,
   id: string,
 ): Promise<void> {
-  await db.deleteFrom('storedReplies').where('userId', '=', id).execute();
   await db
     .updateTable('storedReplies')
     .set({ reply: ERASED_REPLY })

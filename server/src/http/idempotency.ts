@@ -15,8 +15,8 @@ const MAX_KEY_LENGTH = 255;
 /** What is left of a reply that told of a member since deleted. */
 export const ERASED_REPLY = '';
 
-const findReply = lookup('id', (db, isWanted) =>
-  db.selectFrom('storedReplies').selectAll().where(isWanted),
+const findReply = lookup((db, id) =>
+  db.selectFrom('storedReplies').selectAll().where('id', '=', id),
 );
 const storeReply = inserter('storedReplies');
 

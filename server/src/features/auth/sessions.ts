@@ -10,13 +10,13 @@ import { toUser } from '../people/users';
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 const TOUCH_AFTER_MS = HOUR_MS;
 
-const selectSession = lookup('tokenHash', (db, isWanted) =>
+const selectSession = lookup((db, tokenHash) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select(['tokenHash', 'lastUsedAt'])
-    .where(isWanted),
+    .select('lastUsedAt')
+    .where('tokenHash', '=', tokenHash),
 );
 
 export async function openSession(

@@ -43,10 +43,13 @@ export async function requireInService(
   aircraftId: string,
   instructorId: string | null,
 ): Promise<void> {
-  if (!(await getAircraft(view, aircraftId)).active) {
+  const [aircraft, instructor] = await Promise.all([
+    getAircraft(view, aircraftId),
+    instructorId && getUser(view, instructorId),
+  ]);
+  if (!aircraft.active) {
     throw brokenRule('aircraft_inactive', 'This aircraft is out of service');
   }
-  const instructor = instructorId && (await getUser(view, instructorId));
   if (instructor && (!instructor.active || instructor.role !== 'instructor')) {
     throw brokenRule(
       'instructor_inactive',

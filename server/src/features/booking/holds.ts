@@ -6,13 +6,12 @@ import type { View } from '../../services';
 /** Spelled as in the partial index `bookings_open`, which parameters would not match. */
 export const IS_OPEN = sql<boolean>`bookings.status in ('requested', 'confirmed')`;
 
-const selectHolds = lookup('userId', (db, isWanted) =>
+const selectHolds = lookup((db, userId) =>
   db
     .selectFrom('bookings')
-    .select(['userId', 'id', 'start', 'end'])
-    .where(isWanted)
+    .select(['id', 'start', 'end'])
+    .where('userId', '=', userId)
     .where(IS_OPEN)
-    .orderBy('userId')
     .orderBy('start'),
 );
 

@@ -1,5 +1,5 @@
 import { redactTable, type FreeText } from '../../db/freeText';
-import { eraseRepliesAbout, REPLY_TEXT } from '../../http/erase';
+import { dropRepliesTo, eraseRepliesAbout, REPLY_TEXT } from '../../http/erase';
 import type { Services } from '../../services';
 import { AVAILABILITY_TEXT } from '../availability/erase';
 import { touchWholeCalendar } from '../booking/calendarVersions';
@@ -41,6 +41,7 @@ export async function sweepForLeavers(services: Services): Promise<boolean> {
   for (const { userId } of leavers) {
     await services.write(async unit => {
       await eraseNotificationsOf(unit, userId);
+      await dropRepliesTo(unit, userId);
       await eraseRepliesAbout(unit, userId);
       await touchWholeCalendar(unit);
       await unit.db

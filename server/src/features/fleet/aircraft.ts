@@ -11,8 +11,8 @@ const toAircraft = (row: AircraftRow): Aircraft => ({
   active: row.active === 1,
 });
 
-const selectAircraft = lookup('id', (db, isWanted) =>
-  db.selectFrom('aircraft').selectAll().where(isWanted),
+const selectAircraft = lookup((db, id) =>
+  db.selectFrom('aircraft').selectAll().where('id', '=', id),
 );
 
 export async function getAircraft({ db }: View, id: string): Promise<Aircraft> {

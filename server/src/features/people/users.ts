@@ -19,8 +19,8 @@ export const toUser = (row: UserRow): User => ({
   createdAt: toIso(row.createdAt),
 });
 
-const selectUser = lookup('id', (db, isWanted) =>
-  db.selectFrom('users').selectAll().where(isWanted),
+const selectUser = lookup((db, id) =>
+  db.selectFrom('users').selectAll().where('id', '=', id),
 );
 
 export async function getUser({ db }: View, id: string): Promise<User> {

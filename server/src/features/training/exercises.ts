@@ -5,8 +5,8 @@ import { toFlag } from '../../db/tables';
 import { found } from '../../refusal';
 import type { Unit, View } from '../../services';
 
-const selectExercise = lookup('id', (db, isWanted) =>
-  db.selectFrom('exercises').select('id').where(isWanted),
+const selectExercise = lookup((db, id) =>
+  db.selectFrom('exercises').select('id').where('id', '=', id),
 );
 
 export async function requireExercise(

@@ -14,27 +14,26 @@ export interface Debt {
   deltaMin: number;
 }
 
-const selectPackages = lookup('userId', (db, isWanted) =>
+const selectPackages = lookup((db, userId) =>
   db
     .selectFrom('packages')
     .selectAll()
-    .where(isWanted)
+    .where('userId', '=', userId)
     .orderBy('purchasedAt')
     .orderBy('position'),
 );
 
-const selectDebts = lookup('userId', (db, isWanted) =>
+const selectDebts = lookup((db, userId) =>
   db
     .selectFrom('ledger')
     .select(eb => [
-      'userId',
       'entryId',
       'bookingId',
       eb.fn.sum<number>('deltaMin').as('deltaMin'),
     ])
-    .where(isWanted)
+    .where('userId', '=', userId)
     .where('packageId', 'is', null)
-    .groupBy(['userId', 'entryId', 'bookingId'])
+    .groupBy(['entryId', 'bookingId'])
     .having(eb => eb.fn.sum('deltaMin'), '<', 0)
     .orderBy(eb => eb.fn.min('position')),
 );
