@@ -82,6 +82,14 @@ export function minuteOfDay(instant: number, zone: string): number {
 /** The instant at which the zone's clocks show `minute` minutes after midnight. */
 export function instantAt(date: string, minute: number, zone: string): number {
   const day = new Date(date);
+  // Away from a change of the clocks, a remembered offset spares asking Intl.
+  const offset = offsetAt(day.getTime() - DAY_MS, zone);
+  if (
+    minute <= DAY_MIN &&
+    offset === offsetAt(day.getTime() + 2 * DAY_MS, zone)
+  ) {
+    return day.getTime() + minute * MINUTE_MS - offset;
+  }
   return new TZDate(
     day.getUTCFullYear(),
     day.getUTCMonth(),

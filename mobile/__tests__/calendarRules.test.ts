@@ -1,7 +1,9 @@
 import {
   clockIn,
   clockToMinute,
+  dateIn,
   instantAt,
+  shiftDate,
   toIsoSpan,
 } from '@flight-school/domain/time';
 import { axisOf, mondayOf, nightsIn } from '../src/utils/calendar/dayAxis';
@@ -155,4 +157,24 @@ describe('a new booking', () => {
     expect(draft({ bookings }, {})).toMatchObject(span('09:30', '10:30'));
     expect(draft({}, {}, at('12:10')).start).toBe(at('07:00', '2030-06-15'));
   });
+});
+
+test.each([
+  'Europe/Warsaw',
+  'America/Santiago',
+  'Australia/Lord_Howe',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+])('a time of day in %s reads the same on its clocks all year', zone => {
+  for (let day = 0; day < 365; day++) {
+    const date = shiftDate('2030-01-01', day);
+    // No zone's clocks skip these.
+    for (const clock of ['01:00', '03:00', '12:00', '23:45']) {
+      const instant = instantAt(date, clockToMinute(clock), zone);
+      expect([dateIn(instant, zone), clockIn(instant, zone)]).toEqual([
+        date,
+        clock,
+      ]);
+    }
+  }
 });
