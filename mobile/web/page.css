@@ -45,6 +45,19 @@ body {
   overflow: hidden;
 }
 
+/*
+ * React Navigation takes a covered screen out of the layout, and draws a covered
+ * tab under the open one. Hidden this way, neither costs a frame anything, and
+ * their lists keep their sizes for the way back.
+ */
+@supports (content-visibility: hidden) {
+  [aria-hidden='true'][style*='display: none'],
+  [style='z-index: -1;'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }
+}
+
 /* A field's own border shows its focus. */
 input,
 textarea {
