@@ -9,9 +9,8 @@ const TEN = 'SP-ONE, Free, 10:00–11:00';
 
 const upcoming = async person => (await person.ok.get('/bookings')).items;
 
-test('the usual lesson takes two taps', async ({ school, openApp }) => {
-  const { aircraft, instructor, student } = await addLessonCast(school);
-  await school.services.write(unit =>
+const addExercise = school =>
+  school.services.write(unit =>
     saveExercises(unit, [
       {
         phase: 'Basics',
@@ -22,6 +21,10 @@ test('the usual lesson takes two taps', async ({ school, openApp }) => {
       },
     ]),
   );
+
+test('the usual lesson takes two taps', async ({ school, openApp }) => {
+  const { aircraft, instructor, student } = await addLessonCast(school);
+  await addExercise(school);
   const page = await openApp(student, FRIDAY);
 
   await button(page, TEN).click();
@@ -144,6 +147,44 @@ test('an instructor books a student from their own row, in a free aircraft', asy
   await expect(button(page, /^SP-TWO, Yours/)).toBeVisible();
   expect(await upcoming(student)).toMatchObject([
     { aircraftId: spare.id, instructorId: instructor.id, status: 'confirmed' },
+  ]);
+});
+
+test("an instructor's form is for a student, except on a colleague's row", async ({
+  school,
+  openApp,
+}) => {
+  const { instructor } = await addLessonCast(school);
+  await school.addPerson('instructor', { name: 'Olga Other' });
+  const page = await openApp(instructor, FRIDAY);
+  for (const [start, flyer] of [
+    ['New booking', 'For a student'],
+    [TEN, 'For a student'],
+    ['Olga Other, Free, 10:00–11:00', 'For me'],
+  ]) {
+    await button(page, start).click();
+    await expect(page.getByRole('radio', { name: flyer })).toBeChecked();
+    await button(page, 'Back').click();
+  }
+});
+
+test("a pilot's exercise goes with their instructor", async ({
+  school,
+  openApp,
+}) => {
+  await addLessonCast(school);
+  await addExercise(school);
+  const pilot = await school.addPerson('pilot', { minutes: 600 });
+  const page = await openApp(pilot, FRIDAY);
+  await button(page, TEN).click();
+  await pick(page, 'Instructor', 'Ida Teacher');
+  await pick(page, 'Exercise', 'Effects of controls');
+  await pick(page, 'Instructor', 'No instructor');
+  await button(page, 'Book').click();
+
+  await expect(button(page, /^SP-ONE, Yours/)).toBeVisible();
+  expect(await upcoming(pilot)).toMatchObject([
+    { instructorId: null, exerciseId: null },
   ]);
 });
 

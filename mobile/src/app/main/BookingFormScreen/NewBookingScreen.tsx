@@ -31,7 +31,11 @@ export function NewBookingScreen({
     start === undefined
       ? (dateSchema.safeParse(params.date).data ?? today)
       : dateIn(start, school.timeZone);
-  const fliesToo = me.role !== 'staff' && params.instructorId !== me.id;
+  // An instructor books for a student, except on a colleague's row.
+  const fliesToo =
+    me.role === 'instructor'
+      ? (params.instructorId ?? me.id) !== me.id
+      : me.role !== 'staff';
   const userId = params.userId ?? (fliesToo ? me.id : null);
 
   const directory = useDirectoryRead();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Select } from '../../../../components';
+import { Select, type Option } from '../../../../components';
 import { useDirectory } from '../../../../hooks/useDirectory';
 import type { Form } from '../../../../hooks/useForm';
 import { useT } from '../../../../translation/useT';
@@ -23,10 +23,16 @@ export function CrewFields({
 }: CrewFieldsProps): ReactElement {
   const t = useT();
   const directory = useDirectory();
-  const { userId, aircraftId, instructorId } = form.values;
+  const { userId, aircraftId, instructorId, exerciseId } = form.values;
   const busy = t('booking.form.busy');
   const markOf = (id: string | null): string | undefined =>
     isTaken(id) ? busy : undefined;
+  const optionOf = (id: string, label: string): Option<string> => ({
+    value: id,
+    label,
+    detail: markOf(id),
+    warns: true,
+  });
 
   const aircraft = form.field('aircraftId');
   const instructor = form.field('instructorId');
@@ -41,14 +47,17 @@ export function CrewFields({
         valueLabel={directory.findAircraft(aircraftId)?.registration}
         options={directory.aircraft
           .filter(({ active }) => active)
-          .map(one => ({
-            value: one.id,
-            label: aircraftName(one),
-            detail: markOf(one.id),
-          }))}
+          .map(one => optionOf(one.id, aircraftName(one)))}
       />
       <Select
         {...instructor}
+        // Without an instructor, a pilot's flight is a hire and no lesson.
+        onChange={id =>
+          form.set({
+            instructorId: id,
+            exerciseId: isStudent || id ? exerciseId : null,
+          })
+        }
         label={t('booking.fields.instructor')}
         error={instructor.error ?? markOf(instructorId)}
         hint={
@@ -61,14 +70,11 @@ export function CrewFields({
           { value: null, label: t('booking.form.noInstructor') },
           ...directory.instructors
             .filter(({ id, active }) => active && id !== userId)
-            .map(({ id, name }) => ({
-              value: id,
-              label: name,
-              detail: markOf(id),
-            })),
+            .map(({ id, name }) => optionOf(id, name)),
         ]}
       />
-      {directory.exercises.length > 0 && (isStudent || instructorId) ? (
+      {directory.exercises.length > 0 &&
+      (isStudent || instructorId || exerciseId) ? (
         <Select
           {...form.field('exerciseId')}
           label={t('booking.fields.exercise')}
