@@ -232,6 +232,44 @@ test('offline after a restart, two weeks can be read and booking is blocked', as
   await expect(button(page, 'Book')).toBeDisabled();
 });
 
+test('going offline gives the age of the last refresh, even one that changed nothing', async ({
+  school,
+  openApp,
+}) => {
+  const { student } = await addLessonCast(school);
+  const page = await openApp(student, 'more');
+  await page.clock.install();
+  await page.goto('news');
+  await expect(page.getByText('No news yet')).toBeVisible();
+
+  await page.clock.fastForward('30:00');
+  const refreshed = page.waitForResponse(/\/posts/);
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
+  await (await refreshed).finished();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status')).toContainText('Updated just now');
+});
+
+test('a covered calendar is out of reach, and returns as it was left', async ({
+  school,
+  openApp,
+}) => {
+  const { student } = await addLessonCast(school);
+  const page = await openApp(student, `calendar?date=${school.day(2)}`);
+  const evening = page.getByLabel('SP-ONE, Free, 19:00–20:00');
+  await evening.click();
+  await expect(evening).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(evening).toBeInViewport();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(evening).toBeHidden();
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(evening).toBeInViewport();
+});
+
 for (const { date, hours, cell, booked } of [
   {
     date: '2031-03-30',

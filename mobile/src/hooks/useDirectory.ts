@@ -4,7 +4,6 @@ import type { Member } from '@flight-school/domain/people';
 import type { Exercise } from '@flight-school/domain/syllabus';
 import { MINUTE_MS } from '@flight-school/domain/time';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { readDirectory } from '../services/school/schoolService';
 import { useRead } from './useRead';
 
@@ -27,16 +26,18 @@ function finderOf<Item extends { id: string }>(items: Item[]): Finder<Item> {
 export const useDirectoryRead = (): UseQueryResult<Directory> =>
   useRead(readDirectory(), { staleTime: MINUTE_MS });
 
+// Every row of a list asks, and all share one.
+const lookups = new WeakMap<Directory, DirectoryLookup>();
+
 /** Aircraft, instructors and exercises; empty until they have loaded. */
 export function useDirectory(): DirectoryLookup {
   const { data = EMPTY } = useDirectoryRead();
-  return useMemo(
-    () => ({
-      ...data,
-      findAircraft: finderOf(data.aircraft),
-      findInstructor: finderOf(data.instructors),
-      findExercise: finderOf(data.exercises),
-    }),
-    [data],
-  );
+  const lookup = lookups.get(data) ?? {
+    ...data,
+    findAircraft: finderOf(data.aircraft),
+    findInstructor: finderOf(data.instructors),
+    findExercise: finderOf(data.exercises),
+  };
+  lookups.set(data, lookup);
+  return lookup;
 }

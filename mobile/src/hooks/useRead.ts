@@ -10,6 +10,7 @@ import {
 import { send, type Call } from '../services/api';
 import { keyOf, queryClient } from '../services/queryClient';
 import { persister } from '../services/queryStorage';
+import { useOnline } from '../store/connection';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -33,11 +34,17 @@ function settingsFrom({
   };
 }
 
+/** A refresh that changes nothing draws nothing, so going offline must, to show the true age. */
+export function useAgeWhenOffline(): void {
+  useOnline();
+}
+
 /** The stored reply at once, then the server's. */
 export function useRead<Reply>(
   call: Call<Reply>,
   options: ReadOptions = {},
 ): UseQueryResult<Reply> {
+  useAgeWhenOffline();
   return useQuery({
     queryKey: keyOf(call),
     queryFn: ({ signal }) => send(call, { signal }),
@@ -67,6 +74,7 @@ export function usePagedRead<Item>(
   call: Call<Page<Item>>,
   options: ReadOptions = {},
 ): PagedRead<Item> {
+  useAgeWhenOffline();
   return useInfiniteQuery({
     queryKey: [...keyOf(call), 'pages'],
     queryFn: ({ signal, pageParam }) =>

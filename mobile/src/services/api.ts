@@ -74,6 +74,8 @@ const wordDeletedMembers = (body: unknown): unknown =>
 export const client = axios.create({
   baseURL: serverUrl,
   timeout: TIMEOUT_MS,
+  // There are no cookies, and looking for one holds a browser up on each request.
+  withXSRFToken: false,
   transformResponse: [
     wordDeletedMembers,
     axios.defaults.transformResponse ?? [],

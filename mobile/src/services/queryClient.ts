@@ -1,6 +1,18 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { Call } from './api';
 import { eraseStoredReplies, persister } from './queryStorage';
+
+// Each query would tell its screen in a task of its own, and cause a render of its own.
+const notices: (() => void)[] = [];
+notifyManager.setScheduler(notice => {
+  if (notices.push(notice) === 1) {
+    setTimeout(() => notices.splice(0).forEach(tell => tell()));
+  }
+});
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -38,14 +38,31 @@ function deserialize(json: string): PersistedQuery {
   return isForeign ? { ...query, buster: 'foreign' } : query;
 }
 
-export const persister = experimental_createQueryPersister({
+let batch:
+  { keys: string[]; values: ReturnType<typeof storage.getMany> } | undefined;
+
+/** A screen asks for all its replies at once. They are read in one trip, and so drawn in one pass. */
+async function readWithOthers(key: string): Promise<string | null> {
+  if (!batch) {
+    const keys: string[] = [];
+    const values = Promise.resolve().then(() => {
+      batch = undefined;
+      return storage.getMany(keys);
+    });
+    batch = { keys, values };
+  }
+  batch.keys.push(key);
+  return (await batch.values)[key] ?? null;
+}
+
+const stored = experimental_createQueryPersister({
   prefix: PREFIX,
   maxAge: Infinity,
   serialize,
   deserialize,
   refetchOnRestore: 'always',
   storage: {
-    getItem: key => storage.getItem(key),
+    getItem: readWithOthers,
     removeItem: key => storage.removeItem(key),
     // An oversized reply leaves the last one that fitted, with its true age.
     setItem: (key, value) =>
@@ -53,6 +70,22 @@ export const persister = experimental_createQueryPersister({
       storage.setItem(key, value),
   },
 });
+
+export const persister: typeof stored = {
+  ...stored,
+  persisterFn: (fetchReply, context, query) =>
+    stored.persisterFn(
+      async () => {
+        // A reply that is at hand is drawn first, and asked for again afterwards.
+        if (query.state.data !== undefined) {
+          await new Promise<void>(resolve => setTimeout(resolve));
+        }
+        return fetchReply(context);
+      },
+      context,
+      query,
+    ),
+};
 
 /** The `bookings` of `/bookings/42`, or the `staff/users` of `/staff/users/7`. */
 const subjectOf = (key: string): string =>

@@ -7,6 +7,7 @@ import { NewBookingScreen } from '../main/BookingFormScreen/NewBookingScreen';
 import { BookingsScreen } from '../main/BookingsScreen/BookingsScreen';
 import { NewBlockScreen } from '../main/NewBlockScreen/NewBlockScreen';
 import { CalendarScreen } from '../tabs/CalendarScreen/CalendarScreen';
+import { KeepWeekAtHand } from '../tabs/CalendarScreen/components/KeepWeekAtHand';
 import type { Area, MenuRow } from './area';
 
 export type CalendarTabParams = { date?: string } | undefined;
@@ -82,6 +83,7 @@ export const bookingArea: Area<BookingParams> = {
       roles: ['instructor', 'staff'],
     },
   },
+  whileSignedIn: () => KeepWeekAtHand,
   moreMenu: [
     {
       ...bookingsRow,

@@ -40,7 +40,7 @@ export function AfterSignIn(): null {
     if (signedInWith) {
       offerUnlock();
     }
-    // The navigator takes on the members' screens in this same commit.
+    // The navigator may take on the members' screens in this same commit.
     const timer = setTimeout(() => {
       const place = takePlace(user?.id);
       if (place) {

@@ -1,6 +1,4 @@
-import type { BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
-import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, Icon, IconButton, Row, Text } from '../../components';
 import { useSchool } from '../../hooks/useSchool';
@@ -59,45 +57,49 @@ export function BrandMark({ size }: { size: number }): ReactElement {
   );
 }
 
-export function TabHeader({ options }: BottomTabHeaderProps): ReactElement {
-  return (
-    <Bar
-      title={useSchool().name}
-      left={
-        <Box marginLeft="m" marginRight="xs">
-          <BrandMark size={28} />
-        </Box>
-      }
-    >
-      {options.headerRight?.({ canGoBack: false })}
-      <AreaSlot name="headerAction" />
-    </Bar>
-  );
+interface HeaderProps {
+  action?(props: { canGoBack: boolean }): ReactNode;
 }
 
-export function StackHeader({
-  options,
-  navigation,
-  back,
-}: NativeStackHeaderProps): ReactElement {
-  const t = useT();
-  const { headerTitle, title } = options;
-  return (
-    <Bar
-      title={typeof headerTitle === 'string' ? headerTitle : title}
-      left={
-        back ? (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={navigation.goBack}
-          />
-        ) : (
-          <Box width={8} />
-        )
-      }
-    >
-      {options.headerRight?.({ canGoBack: back !== undefined })}
-    </Bar>
-  );
-}
+// A navigator asks for every header again at each move, and they seldom change.
+export const TabHeader = memo(({ action }: HeaderProps): ReactElement => (
+  <Bar
+    title={useSchool().name}
+    left={
+      <Box marginLeft="m" marginRight="xs">
+        <BrandMark size={28} />
+      </Box>
+    }
+  >
+    {action?.({ canGoBack: false })}
+    <AreaSlot name="headerAction" />
+  </Bar>
+));
+
+export const StackHeader = memo(
+  ({
+    title,
+    onBack,
+    action,
+  }: HeaderProps & { title?: string; onBack?(): void }): ReactElement => {
+    const t = useT();
+    return (
+      <Bar
+        title={title}
+        left={
+          onBack ? (
+            <IconButton
+              icon="arrow-left"
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          ) : (
+            <Box width={8} />
+          )
+        }
+      >
+        {action?.({ canGoBack: onBack !== undefined })}
+      </Bar>
+    );
+  },
+);

@@ -9,7 +9,13 @@ import {
   createNativeStackNavigator,
   type NativeStackHeaderProps,
 } from '@react-navigation/native-stack';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useSchool } from '../../hooks/useSchool';
 import { waitForSignIn } from '../../store/interrupted';
 import { usePreferences } from '../../store/preferences';
@@ -26,9 +32,22 @@ import { guestLinking, memberLinking, screenSpecs } from './routes';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
-const header = (props: NativeStackHeaderProps): ReactElement => (
-  <StackHeader {...props} />
+const header = ({
+  options: { headerTitle, title, headerRight },
+  navigation,
+  back,
+}: NativeStackHeaderProps): ReactElement => (
+  <StackHeader
+    title={typeof headerTitle === 'string' ? headerTitle : title}
+    onBack={back && navigation.goBack}
+    action={headerRight}
+  />
 );
+
+/** Starts a render later, so that the first screen's own reads go ahead of it. */
+function BackgroundWork(): ReactNode {
+  return useDeferredValue(true, false) && <AreaSlot name="whileSignedIn" />;
+}
 
 function useNavigationTheme(): Theme {
   const colors = useColors();
@@ -122,7 +141,7 @@ export function RootNavigator(): ReactElement {
             />
           ))}
       </Stack.Navigator>
-      {signedIn && <AreaSlot name="whileSignedIn" />}
+      {signedIn && <BackgroundWork />}
     </NavigationContainer>
   );
 }

@@ -10,7 +10,7 @@ import { areas } from '../areas';
 import type { ScreenSpec } from '../areas/area';
 import type { RootParams, TabParams } from './params';
 
-interface TabSpec {
+export interface TabSpec {
   name: keyof TabParams;
   path: string;
   icon: IconName;

@@ -16,11 +16,14 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const header = (props: BottomTabHeaderProps): ReactElement => (
-  <TabHeader {...props} />
+const header = ({ options }: BottomTabHeaderProps): ReactElement => (
+  <TabHeader action={options.headerRight} />
 );
-const tabBar = (props: BottomTabBarProps): ReactElement => (
-  <TabBar {...props} />
+const tabBar = ({ state, navigation }: BottomTabBarProps): ReactElement => (
+  <TabBar
+    current={state.routes[state.index]?.name}
+    onOpen={navigation.navigate}
+  />
 );
 
 const tabScreens: Record<keyof TabParams, Lazy> = Object.assign(

@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useFormat } from '../../hooks/useFormat';
 import { DatePicker } from '../modals/DatePicker';
 import { PickerField, type FieldProps } from './FieldFrame';
@@ -26,13 +27,11 @@ export function DateField({
   const [open, setOpen] = useState(false);
 
   // Android's picker starts over whenever its props change, so these stay the same.
-  const notify = useRef(onChange);
-  notify.current = onChange;
   const close = useCallback(() => setOpen(false), []);
-  const pick = useCallback((date: string) => {
+  const pick = useLatestCallback((date: string) => {
     setOpen(false);
-    notify.current(date);
-  }, []);
+    onChange(date);
+  });
 
   return (
     <PickerField

@@ -25,6 +25,12 @@ const ROWS_ABOVE_CHOICE = 3;
 
 const hourOf = (clock: string): number => Math.floor(clockToMinute(clock) / 60);
 
+const clocksBetween = (firstHour: number, max: string): string[] =>
+  Array.from(
+    { length: (hourOf(max) - firstHour + 1) * STEPS_PER_HOUR },
+    (_, step) => minuteToClock(firstHour * 60 + step * STEP_MIN),
+  ).filter(clock => clock <= max);
+
 /** Opens a grid of 15-minute steps with an hour to a row. */
 export function TimeField({
   value,
@@ -36,10 +42,6 @@ export function TimeField({
   const [open, setOpen] = useState(false);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const firstHour = hourOf(min);
-  const clocks = Array.from(
-    { length: (hourOf(max) - firstHour + 1) * STEPS_PER_HOUR },
-    (_, step) => minuteToClock(firstHour * 60 + step * STEP_MIN),
-  ).filter(clock => clock <= max);
 
   const showChoice = (): void =>
     scroller.current?.scrollTo({
@@ -65,7 +67,7 @@ export function TimeField({
           <Box flexShrink={1} maxHeight={CONTROL_HEIGHT * 8.5}>
             <ScrollView ref={scroller} onContentSizeChange={showChoice}>
               <Box flexDirection="row" flexWrap="wrap">
-                {clocks.map(clock => (
+                {clocksBetween(firstHour, max).map(clock => (
                   <Tappable
                     key={clock}
                     role="radio"

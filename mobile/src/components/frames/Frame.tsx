@@ -5,6 +5,7 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -66,17 +67,22 @@ export function Frame({
   const insets = useSafeAreaInsets();
   const overTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
+  // Setting options draws the navigator again, so a screen that has none sets none.
+  const hasSetOptions = useRef(false);
   useLayoutEffect(() => {
-    navigation.setOptions({
-      headerTitle: title,
-      headerRight: action ? () => action : undefined,
-    });
+    if (title !== undefined || action || hasSetOptions.current) {
+      hasSetOptions.current = true;
+      navigation.setOptions({
+        headerTitle: title,
+        headerRight: action ? () => action : undefined,
+      });
+    }
   }, [navigation, title, action]);
 
   // Screens stay mounted under others, so coming back is the moment to look again.
   const refreshIfStale = useEffectEvent(() => {
-    if (query?.isStale && !query.isFetching) {
-      query.refetch();
+    if (query?.isStale) {
+      query.refetch({ cancelRefetch: false });
     }
   });
   useEffect(

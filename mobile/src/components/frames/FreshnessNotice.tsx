@@ -9,12 +9,17 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { usableData, type Read } from './Loaded';
 
-/** Says that the app is offline or a refresh failed, and how old the data is. */
-export function FreshnessNotice({
-  query,
-}: {
+interface NoticeProps {
   query?: Read<unknown>;
-}): ReactElement | null {
+}
+
+/** Says that the app is offline or a refresh failed, and how old the data is. */
+export function FreshnessNotice({ query }: NoticeProps): ReactElement | null {
+  const online = useOnline();
+  return online && !query?.error ? null : <Notice query={query} />;
+}
+
+function Notice({ query }: NoticeProps): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const now = useDeviceNow();
@@ -23,7 +28,7 @@ export function FreshnessNotice({
     query && usableData(query) !== undefined && query.dataUpdatedAt > 0
       ? query
       : null;
-  if (online && !shown?.error) {
+  if (online && !shown) {
     return null;
   }
   return (

@@ -41,6 +41,9 @@ const FREE_SCROLL = { disabled: true };
 // The phones' default. In a browser it would be twice this.
 const DRAW_DISTANCE = 250;
 
+// By default a new list draws two rows at a time, with a layout after each pair.
+const FIRST_ROWS = { initialDrawBatchSize: 12 };
+
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
 /** A virtualised list that loads its next page as the end nears. */
@@ -64,6 +67,7 @@ export function ListScreen<Item>({
         data={rows}
         CellRendererComponent={ListCell}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_ROWS}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
         contentContainerStyle={styles.content}

@@ -1,3 +1,4 @@
+import type { RefetchOptions } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { isRefusal, problemOf } from '../../services/ApiError';
 import { errorText } from '../../translation/messages';
@@ -6,14 +7,17 @@ import { Box } from '../ui/Box';
 import { EmptyState } from '../ui/EmptyState';
 import { Spinner } from '../ui/Spinner';
 
-/** What the frames need of `useRead` or `usePagedRead`. */
+/**
+ * What the frames need of `useRead` or `usePagedRead`. Reading a property redraws
+ * the screen whenever that changes, so read only what is shown, and never spread it.
+ */
 export interface Read<Data> {
   data: Data | undefined;
   error: Error | null;
   dataUpdatedAt: number;
   isFetching: boolean;
   isStale: boolean;
-  refetch(): Promise<unknown>;
+  refetch(options?: RefetchOptions): Promise<unknown>;
 }
 
 /** A stored reply outlives a lost connection, but not the server's refusal. */

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Color, Tone } from '../../styles/palette';
 import { useColors } from '../../styles/useStyles';
 import { Box } from './Box';
@@ -16,20 +16,16 @@ interface IconProps {
 }
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({
-  name,
-  size = 22,
-  color = 'text',
-}: IconProps): ReactElement {
-  return (
+export const Icon = memo(
+  ({ name, size = 22, color = 'text' }: IconProps): ReactElement => (
     <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}
       color={useColors()[color]}
     />
-  );
-}
+  ),
+);
 
 interface IconTileProps {
   name: IconName;

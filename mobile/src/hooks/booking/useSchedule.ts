@@ -15,6 +15,7 @@ import { cachedReply, keyOf, queryClient } from '../../services/queryClient';
 import { persister } from '../../services/queryStorage';
 import { mondayOf } from '../../utils/calendar/dayAxis';
 import { toSchedule, type Schedule } from '../../utils/calendar/schedule';
+import { useAgeWhenOffline } from '../useRead';
 import { useUser } from '../useUser';
 
 const REFRESH_MS = 20_000;
@@ -49,6 +50,7 @@ export function useSchedule(date: string): UseQueryResult<Schedule> {
     },
     [id],
   );
+  useAgeWhenOffline();
   return useQuery({
     ...weekQuery(mondayOf(date)),
     select,
@@ -56,15 +58,18 @@ export function useSchedule(date: string): UseQueryResult<Schedule> {
   });
 }
 
-/** Loads the weeks on either side, so that they open at once and offline. */
+/** Loads the week round `date`, so that it opens at once and offline. */
+export const prefetchWeek = (date: string): Promise<void> =>
+  queryClient.prefetchQuery({
+    ...weekQuery(mondayOf(date)),
+    staleTime: MINUTE_MS,
+  });
+
 export function useNeighbourWeeks(date: string, enabled: boolean): void {
   const monday = mondayOf(date);
   useEffect(() => {
     for (const days of enabled ? [7, -7] : []) {
-      queryClient.prefetchQuery({
-        ...weekQuery(shiftDate(monday, days)),
-        staleTime: MINUTE_MS,
-      });
+      prefetchWeek(shiftDate(monday, days));
     }
   }, [monday, enabled]);
 }

@@ -1,5 +1,6 @@
 import type { Session } from '@flight-school/domain/auth';
 import { userSchema, type User } from '@flight-school/domain/people';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import { secureStore } from '../../platform/secureStore';
 import { storage } from '../../platform/storage';
@@ -39,7 +40,8 @@ export async function rememberUser(
   user: User,
   token = useSession.getState().token,
 ): Promise<void> {
-  useSession.setState({ user });
+  // An equal member keeps its identity, or every screen would be drawn again.
+  useSession.setState(last => ({ user: replaceEqualDeep(last.user, user) }));
   await storage.setItem(
     MEMBER_KEY,
     JSON.stringify({ ...user, signIn: markOf(token) }),
@@ -91,9 +93,11 @@ export async function resumeSession(): Promise<void> {
     ]);
     useSession.setState({ token });
     const isOwn = !stored?.signIn || stored.signIn === markOf(token);
-    const user = token && ((isOwn && stored) || (await send(readProfile())));
+    const known = isOwn && stored && userSchema.parse(stored);
+    const user = token && (known || (await send(readProfile())));
     if (user) {
-      await rememberUser(user);
+      // The member is set at once, and the screens need not wait for the write.
+      rememberUser(user).catch(console.warn);
     }
     useSession.setState({ status: user ? 'signedIn' : 'signedOut' });
   } catch {

@@ -4,6 +4,7 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { Loaded } from '../../../components';
 import { Frame } from '../../../components/frames/Frame';
 import {
@@ -14,7 +15,7 @@ import { useDirectoryRead } from '../../../hooks/useDirectory';
 import { useNow } from '../../../hooks/useNow';
 import { useSchool } from '../../../hooks/useSchool';
 import { useStyles } from '../../../styles/useStyles';
-import type { TabParams } from '../../navigation/params';
+import { useAppNavigation, type TabParams } from '../../navigation/params';
 import { Board } from './components/Board';
 import { DayNavigator, type Zoom } from './components/DayNavigator';
 import { Toolbar } from './components/Toolbar';
@@ -34,6 +35,7 @@ const linkedDate = (params: TabParams['Calendar']): string | null =>
 
 export function CalendarScreen(): ReactElement {
   const styles = useStyles(gridStyles);
+  const navigation = useAppNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Calendar'>>();
   const now = useNow();
   const today = dateIn(now, useSchool().timeZone);
@@ -70,6 +72,15 @@ export function CalendarScreen(): ReactElement {
       })),
     [today],
   );
+  const onZoom = useLatestCallback((next: Zoom) =>
+    setPlace({ ...place, zoom: next }),
+  );
+  const onToday = useLatestCallback(() =>
+    setPlace({ zoom, date: null, jumps: jumps + 1 }),
+  );
+  const onBook = useLatestCallback(() =>
+    navigation.navigate('NewBooking', { date }),
+  );
   const paging = usePaging(turn);
   const directory = useDirectoryRead();
   const week = useSchedule(date);
@@ -91,12 +102,7 @@ export function CalendarScreen(): ReactElement {
             onTurn={turn}
             onDate={picked => setPlace({ ...place, date: picked })}
           />
-          <Toolbar
-            date={date}
-            zoom={zoom}
-            onZoom={next => setPlace({ ...place, zoom: next })}
-            onToday={() => setPlace({ zoom, date: null, jumps: jumps + 1 })}
-          />
+          <Toolbar {...{ zoom, onZoom, onToday, onBook }} />
           <Loaded query={directory}>
             {() => (
               <Loaded query={week}>

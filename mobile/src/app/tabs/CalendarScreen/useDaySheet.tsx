@@ -6,7 +6,7 @@ import {
 } from '@flight-school/domain/time';
 import { useMemo } from 'react';
 import { View, type Animated } from 'react-native';
-import { Icon } from '../../../components';
+import useLatestCallback from 'use-latest-callback';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSchool } from '../../../hooks/useSchool';
 import { useUser } from '../../../hooks/useUser';
@@ -15,7 +15,7 @@ import { axisOf, clip, nightsIn } from '../../../utils/calendar/dayAxis';
 import { entriesOf, type Schedule } from '../../../utils/calendar/schedule';
 import { DayLane, type Day, type LaneActions } from './components/DayLane';
 import type { Sheet } from './components/Grid';
-import { Line } from './components/RowLabel';
+import { Hour, Rule } from './components/marks';
 import { gridStyles, MIN_HOUR_WIDTH } from './styles/Grid.styles';
 import { useWording } from './useWording';
 
@@ -30,7 +30,7 @@ export interface SheetSource {
 /** One day, with the hours running across. */
 export function useDaySheet(
   { date, schedule, now, viewWidth }: SheetSource,
-  actions: LaneActions,
+  { onFree, onTaken }: LaneActions,
   scrollX: Animated.Value,
 ): Sheet {
   const styles = useStyles(gridStyles);
@@ -55,10 +55,14 @@ export function useDaySheet(
     };
   }, [date, school, schedule, viewWidth]);
 
+  const onOffer = useLatestCallback<Day['onOffer']>((row, from, to) =>
+    onFree(row, { start: axis.start + from, end: axis.start + to }),
+  );
   const nextStep = ceilToStep(now);
   const day = useMemo(
     (): Day => ({
-      ...actions,
+      onOffer,
+      onTaken,
       schedule,
       axis,
       place,
@@ -66,7 +70,7 @@ export function useDaySheet(
       scrollX,
       now: nextStep,
     }),
-    [actions, schedule, axis, place, wording, scrollX, nextStep],
+    [onOffer, onTaken, schedule, axis, place, wording, scrollX, nextStep],
   );
 
   const { width } = place(axis);
@@ -92,12 +96,14 @@ export function useDaySheet(
     header: (
       <>
         {axis.hours.map((hour, index) => (
-          <View key={index} aria-hidden style={[styles.hour, leftOf(hour)]}>
-            <Line style={styles.detail}>{format.time(hour)}</Line>
-            {nights.some(night =>
+          <Hour
+            key={index}
+            time={format.time(hour)}
+            isNight={nights.some(night =>
               overlaps(night, { start: hour, end: hour + 1 }),
-            ) && <Icon name="weather-night" size={12} color="muted" />}
-          </View>
+            )}
+            {...leftOf(hour)}
+          />
         ))}
         {ownFlights.map((flight, index) => (
           <View
@@ -123,12 +129,10 @@ export function useDaySheet(
           />
         )}
         {axis.hours.map((hour, index) => (
-          <View key={index} style={[styles.band, styles.line, leftOf(hour)]} />
+          <Rule key={index} {...leftOf(hour)} />
         ))}
+        {isRunning && <View style={[styles.band, styles.now, leftOf(now)]} />}
       </>
-    ),
-    overlay: isRunning && (
-      <View style={[styles.band, styles.now, leftOf(now)]} />
     ),
     renderLane: (row, sight) => <DayLane {...{ row, day, sight }} />,
   };

@@ -9,6 +9,7 @@ import { useStyles } from '../../../styles/useStyles';
 import { useT } from '../../../translation/useT';
 import { mondayOf, weekFrom } from '../../../utils/calendar/dayAxis';
 import type { Sheet } from './components/Grid';
+import { Rule } from './components/marks';
 import { Line } from './components/RowLabel';
 import { WeekLane } from './components/WeekLane';
 import { gridStyles } from './styles/Grid.styles';
@@ -66,10 +67,7 @@ export function useWeekSheet(
       <>
         <View style={[styles.band, styles.past, { width: pastWidth }]} />
         {days.slice(1).map((_, index) => (
-          <View
-            key={index}
-            style={[styles.band, styles.line, { left: (index + 1) * dayWidth }]}
-          />
+          <Rule key={index} left={(index + 1) * dayWidth} />
         ))}
       </>
     ),

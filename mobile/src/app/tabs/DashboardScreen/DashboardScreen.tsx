@@ -7,6 +7,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useUser } from '../../../hooks/useUser';
 import { refreshReads } from '../../../services/queryClient';
 import { useT } from '../../../translation/useT';
+import { amended } from '../../../utils/alongside';
 import { useAppNavigation } from '../../navigation/params';
 import { FirstSteps } from '../MenuScreen/components/FirstSteps';
 import { Duties } from './components/Duties';
@@ -54,7 +55,7 @@ export function DashboardScreen(): ReactElement {
 
   // Each part loads for itself, so that none waits for the bookings.
   return (
-    <Screen query={{ ...upcoming, data: null, isStale: false }}>
+    <Screen query={amended(upcoming, { data: null, isStale: false })}>
       <Row
         justifyContent="space-between"
         alignItems="baseline"

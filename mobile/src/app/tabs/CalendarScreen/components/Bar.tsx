@@ -1,11 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  Animated,
-  Pressable,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Animated, Pressable, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../../../components';
 import { useColors, useStyles } from '../../../../styles/useStyles';
@@ -37,7 +31,7 @@ export function Stripes({ width }: { width: number }): ReactElement {
     (_, index) => `M${index * STRIPE_GAP} 0l-${ROW_HEIGHT} ${ROW_HEIGHT}`,
   );
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={useStyles(gridStyles).stripes}>
       <Svg width={width} height={ROW_HEIGHT}>
         <Path
           d={stripes.join('')}

@@ -3,11 +3,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable, Text, type Animated } from 'react-native';
 import { useStyles } from '../../../../styles/useStyles';
 import { clip, type DayAxis } from '../../../../utils/calendar/dayAxis';
-import {
-  cellsIn,
-  gapsIn,
-  type FreeCell,
-} from '../../../../utils/calendar/freeTime';
+import { cellsIn, gapsIn } from '../../../../utils/calendar/freeTime';
 import type { GridRow } from '../../../../utils/calendar/rows';
 import {
   entriesOf,
@@ -26,7 +22,8 @@ export interface LaneActions {
 }
 
 /** What the cells of every lane share on one day. */
-export interface Day extends LaneActions {
+export interface Day extends Pick<LaneActions, 'onTaken'> {
+  onOffer(row: GridRow, from: number, to: number): void;
   schedule: Schedule;
   axis: DayAxis;
   place(span: Span): { left: number; width: number };
@@ -41,31 +38,38 @@ interface LaneProps {
   day: Day;
 }
 
-function Free({
-  row,
-  day,
-  cell,
-}: LaneProps & { cell: FreeCell }): ReactElement {
-  const styles = useStyles(gridStyles);
-  return (
-    <Pressable
-      role="button"
-      aria-label={day.wording.free(row, cell)}
-      onPress={() =>
-        day.onFree(row, { start: cell.start, end: cell.offeredEnd })
-      }
-      style={({ pressed }) => [
-        styles.free,
-        day.place(cell),
-        pressed && styles.freePressed,
-      ]}
-    >
-      <Text aria-hidden allowFontScaling={false} style={styles.plus}>
-        +
-      </Text>
-    </Pressable>
-  );
+interface FreeProps extends Pick<Day, 'onOffer'> {
+  row: GridRow;
+  label: string;
+  left: number;
+  width: number;
+  /** The offer, in time since the start of the axis. */
+  from: number;
+  to: number;
 }
+
+/** Knows no date, so a cell that is free on the next day too is not drawn again. */
+const Free = memo(
+  ({ row, label, left, width, from, to, onOffer }: FreeProps): ReactElement => {
+    const styles = useStyles(gridStyles);
+    return (
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => onOffer(row, from, to)}
+        style={({ pressed }) => [
+          styles.free,
+          { left, width },
+          pressed && styles.freePressed,
+        ]}
+      >
+        <Text aria-hidden allowFontScaling={false} style={styles.plus}>
+          +
+        </Text>
+      </Pressable>
+    );
+  },
+);
 
 function Taken({
   row,
@@ -108,7 +112,16 @@ function cellsOf(
     ...free.map(cell => ({
       key: `free ${cell.start - axis.start}`,
       span: cell,
-      content: <Free {...{ row, day, cell }} />,
+      content: (
+        <Free
+          row={row}
+          label={day.wording.free(row, cell)}
+          from={cell.start - axis.start}
+          to={cell.offeredEnd - axis.start}
+          onOffer={day.onOffer}
+          {...day.place(cell)}
+        />
+      ),
     })),
     ...bars.map((entry, index) => ({
       key: `taken ${index}`,

@@ -1,5 +1,5 @@
 import { shiftDate } from '@flight-school/domain/time';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import {
   Dialog,
   Icon,
@@ -41,6 +41,26 @@ function MonthPicker({
   );
 }
 
+const Arrow = memo(
+  ({
+    way,
+    zoom,
+    onTurn,
+  }: Pick<DayNavigatorProps, 'zoom' | 'onTurn'> & {
+    way: 'previous' | 'next';
+  }): ReactElement => {
+    const t = useT();
+    return (
+      <IconButton
+        filled
+        icon={way === 'next' ? 'chevron-right' : 'chevron-left'}
+        label={t(`booking.calendar.${way}.${zoom}`)}
+        onPress={() => onTurn(way === 'next' ? 1 : -1)}
+      />
+    );
+  },
+);
+
 export function DayNavigator({
   date,
   zoom,
@@ -63,12 +83,7 @@ export function DayNavigator({
 
   return (
     <Row gap="xs" paddingHorizontal="s" paddingTop="xs">
-      <IconButton
-        filled
-        icon="chevron-left"
-        label={t(`booking.calendar.previous.${zoom}`)}
-        onPress={() => onTurn(-1)}
-      />
+      <Arrow way="previous" {...{ zoom, onTurn }} />
       <Tappable
         aria-label={`${title}, ${subtitle}. ${t('booking.calendar.pickDate')}`}
         aria-live="polite"
@@ -84,14 +99,10 @@ export function DayNavigator({
           <Icon name="menu-down" size={18} color="muted" />
         </Row>
       </Tappable>
-      <IconButton
-        filled
-        icon="chevron-right"
-        label={t(`booking.calendar.next.${zoom}`)}
-        onPress={() => onTurn(1)}
-      />
+      <Arrow way="next" {...{ zoom, onTurn }} />
       {picking && (
         <Dialog
+          wide
           title={t('booking.calendar.pickDate')}
           onClose={() => setPicking(false)}
         >

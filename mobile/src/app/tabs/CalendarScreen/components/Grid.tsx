@@ -33,7 +33,6 @@ export interface Sheet {
   width: number;
   header: ReactNode;
   backdrop: ReactNode;
-  overlay?: ReactNode;
   /** Written beside each group's heading. */
   caption?: string;
   /** Given `sight`, it may leave out what lies beyond that. */
@@ -53,6 +52,9 @@ interface GridProps {
 
 /** Rows are drawn and dropped this many points at a time. */
 const WINDOW_STEP = 2 * ROW_HEIGHT;
+
+/** The least that the bars above and below take, for a guess before the grid is measured. */
+const ROOM_TAKEN = 250;
 
 function placeRows(rows: readonly GridRow[]): {
   placed: { row: GridRow; top: number; opensGroup: boolean }[];
@@ -114,7 +116,8 @@ export function Grid({
   const left = returnsToStart ? startX : scrolledX.current;
   const sight = isFirstPass ? { from: left, to: left + viewWidth } : undefined;
   const { placed, height } = useMemo(() => placeRows(rows), [rows]);
-  const { y, height: viewHeight = screen.height } = viewport.current;
+  const { y, height: viewHeight = screen.height - ROOM_TAKEN } =
+    viewport.current;
   const isNear = (top: number): boolean =>
     top >= windowTop - WINDOW_STEP &&
     top < windowTop + viewHeight + 2 * WINDOW_STEP;
@@ -154,7 +157,14 @@ export function Grid({
                 top={top - GROUP_HEIGHT}
               />
             ),
-            <RowLabel key={row.id} row={row} top={top} />,
+            <Deferred
+              key={row.id}
+              from={top}
+              to={top + ROW_HEIGHT}
+              sight={rowSight}
+            >
+              <RowLabel row={row} top={top} />
+            </Deferred>,
           ])}
         </View>
         <View style={styles.fill}>
@@ -196,16 +206,17 @@ export function Grid({
                       )}
                     </View>
                   ),
-                  <View
+                  <Deferred
                     key={row.id}
-                    style={[styles.row, styles.across, { top }]}
+                    from={top}
+                    to={top + ROW_HEIGHT}
+                    sight={rowSight}
                   >
-                    <Deferred from={top} to={top + ROW_HEIGHT} sight={rowSight}>
+                    <View style={[styles.row, styles.across, { top }]}>
                       {sheet.renderLane(row, sight)}
-                    </Deferred>
-                  </View>,
+                    </View>
+                  </Deferred>,
                 ])}
-                {sheet.overlay}
               </View>
             </Animated.ScrollView>
           </GestureDetector>

@@ -16,10 +16,10 @@ import { useAppNavigation } from '../../../navigation/params';
 import type { Zoom } from './DayNavigator';
 
 interface ToolbarProps {
-  date: string;
   zoom: Zoom;
   onZoom(zoom: Zoom): void;
   onToday(): void;
+  onBook(): void;
 }
 
 /** Opens the list that needs attention first. */
@@ -46,51 +46,48 @@ const BookingsButton = memo((): ReactElement => {
   );
 });
 
-export function Toolbar({
-  date,
-  zoom,
-  onZoom,
-  onToday,
-}: ToolbarProps): ReactElement {
-  const t = useT();
-  const navigation = useAppNavigation();
-  const user = useUser();
-  const other = zoom === 'day' ? 'week' : 'day';
-  return (
-    <Row gap="xs" flexWrap="wrap" paddingHorizontal="s" paddingTop="s">
-      <Button
-        compact
-        variant="quiet"
-        label={t('common.today')}
-        onPress={onToday}
-      />
-      <Button
-        compact
-        variant="quiet"
-        label={t(`booking.calendar.view.${other}`)}
-        spokenLabel={t(`booking.calendar.show.${other}`)}
-        onPress={() => onZoom(other)}
-      />
-      <Box flex={1} />
-      {seesEveryBooking(user) && (
-        <IconButton
-          icon="calendar-lock-outline"
-          label={t('booking.blocks.title')}
-          onPress={() => navigation.navigate('Blocks')}
+export const Toolbar = memo(
+  ({ zoom, onZoom, onToday, onBook }: ToolbarProps): ReactElement => {
+    const t = useT();
+    const navigation = useAppNavigation();
+    const user = useUser();
+    const other = zoom === 'day' ? 'week' : 'day';
+    return (
+      <Row gap="xs" flexWrap="wrap" paddingHorizontal="s" paddingTop="s">
+        <Button
+          compact
+          variant="quiet"
+          label={t('common.today')}
+          onPress={onToday}
         />
-      )}
-      <BookingsButton />
-      <Tappable
-        aria-label={t('booking.new')}
-        onPress={() => navigation.navigate('NewBooking', { date })}
-        width={TOUCH_SIZE}
-        alignItems="center"
-        justifyContent="center"
-        borderRadius="control"
-        backgroundColor="accentFill"
-      >
-        <Icon name="plus" size={24} color="onFill" />
-      </Tappable>
-    </Row>
-  );
-}
+        <Button
+          compact
+          variant="quiet"
+          label={t(`booking.calendar.view.${other}`)}
+          spokenLabel={t(`booking.calendar.show.${other}`)}
+          onPress={() => onZoom(other)}
+        />
+        <Box flex={1} />
+        {seesEveryBooking(user) && (
+          <IconButton
+            icon="calendar-lock-outline"
+            label={t('booking.blocks.title')}
+            onPress={() => navigation.navigate('Blocks')}
+          />
+        )}
+        <BookingsButton />
+        <Tappable
+          aria-label={t('booking.new')}
+          onPress={onBook}
+          width={TOUCH_SIZE}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="control"
+          backgroundColor="accentFill"
+        >
+          <Icon name="plus" size={24} color="onFill" />
+        </Tappable>
+      </Row>
+    );
+  },
+);

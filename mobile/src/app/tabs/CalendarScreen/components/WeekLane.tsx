@@ -102,14 +102,16 @@ export const WeekLane = memo(
         {cells}
         <View style={styles.strips}>
           <Svg width={dayWidth * days.length} height={STRIP_HEIGHT}>
-            {(['track', 'blocked', 'booked', 'own'] as const).map(kind => (
-              <Path
-                key={kind}
-                d={paths[kind]}
-                stroke={colors[marks[kind].color]}
-                strokeWidth={marks[kind].height}
-              />
-            ))}
+            {(['track', 'blocked', 'booked', 'own'] as const)
+              .filter(kind => paths[kind])
+              .map(kind => (
+                <Path
+                  key={kind}
+                  d={paths[kind]}
+                  stroke={colors[marks[kind].color]}
+                  strokeWidth={marks[kind].height}
+                />
+              ))}
           </Svg>
         </View>
       </>

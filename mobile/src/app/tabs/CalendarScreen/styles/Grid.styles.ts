@@ -13,6 +13,8 @@ export const MAX_TEXT_SCALE = 1.3;
 const INSET = 3;
 
 const small = (fontFamily: string, color?: string): TextStyle => ({
+  // Positioned text is a layer of its own, which a browser must search at every touch.
+  position: 'static',
   fontFamily,
   fontSize: 12,
   lineHeight: 16,
@@ -100,6 +102,7 @@ export const gridStyles = themed(({ colors }) =>
       paddingLeft: spacing.xs,
       borderRadius: 6,
     },
+    stripes: { position: 'absolute', inset: 0, zIndex: -1 },
     // Clipping to round corners is slow to draw, so only bars that can spill have it.
     clipped: { overflow: 'hidden' },
     narrow: { alignItems: 'center', paddingLeft: 0 },
