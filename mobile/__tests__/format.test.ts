@@ -46,3 +46,9 @@ test('durations keep their sign and drop empty parts', () => {
   ]);
   expect(english.hours(-65)).toBe('−1:05');
 });
+
+test('Polish inflects May after a day, and not alone', () => {
+  expect(polish.date('2030-05-23')).toBe('23 maja 2030');
+  expect(polish.longDay('2030-05-23')).toBe('Czwartek 23 maja');
+  expect(polish.month('2030-05-23')).toBe('Maj 2030');
+});

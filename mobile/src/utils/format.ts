@@ -54,6 +54,9 @@ const minus = (minutes: number): string => (minutes < 0 ? '−' : '');
 const capitalised = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
+// Short for May is the whole Polish word, so after a day it needs its ending.
+const inflectMay = (text: string): string => text.replace(/(\d maj)\b/, '$1a');
+
 function duration(minutes: number): string {
   const hours = Math.floor(Math.abs(minutes) / 60);
   const rest = Math.abs(minutes) % 60;
@@ -73,7 +76,9 @@ export function createFormat(language: Locale, zone: string): Format {
       : dateIn(toInstant(when), zone);
   // Noon in the phone's zone is on that date whatever its clocks do.
   const pattern: Format['pattern'] = (when, tokens) =>
-    format(new Date(`${dateOf(when)}T12:00:00`), tokens, { locale });
+    inflectMay(
+      format(new Date(`${dateOf(when)}T12:00:00`), tokens, { locale }),
+    );
   const day: Format['day'] = when => pattern(when, 'EEE d MMM');
   const time: Format['time'] = when => clockIn(toInstant(when), zone);
   const dateTime: Format['dateTime'] = when => `${day(when)}, ${time(when)}`;

@@ -1,5 +1,10 @@
 import { useRef, type ComponentRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import {
+  Dimensions,
+  ScrollView,
+  StyleSheet,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { MAX_FONT_SCALE } from '../../styles/largeText';
 import { spacing } from '../../styles/spacing';
 import type { Option } from '../modals/OptionsDialog';
@@ -80,17 +85,20 @@ const styles = StyleSheet.create({
   lineContent: { paddingHorizontal: spacing.l },
 });
 
-/** How much of the chip before the chosen one stays in view. */
-const PEEK = 48;
+/** The page's margin, and a glimpse of the chip after the chosen one. */
+const PEEK = 64;
 
 const inRows = { minWidth: 68, flexGrow: 1, paddingHorizontal: 'm' } as const;
-const inGrid = { width: '22%', maxWidth: '23.4%', flexGrow: 1 } as const;
+const inColumns = {
+  2: { width: '45%', maxWidth: '49%', flexGrow: 1 },
+  4: { width: '22%', maxWidth: '23.4%', flexGrow: 1 },
+} as const;
 
 interface ChipsProps<Value> extends ChoiceProps<Value> {
   /** On one line, in place of rows that fill the width. */
   scroll?: boolean;
-  /** Four equal columns, for many short labels. */
-  grid?: boolean;
+  /** Equal columns, for labels that are all short. */
+  columns?: keyof typeof inColumns;
 }
 
 /** Any number of choices. */
@@ -99,14 +107,17 @@ export function Chips<Value>({
   value,
   onChange,
   scroll,
-  grid,
+  columns,
   ...field
 }: ChipsProps<Value>): ReactElement {
   const line = useRef<ComponentRef<typeof ScrollView>>(null);
   const first = useRef(value);
-  const showChoice = ({ nativeEvent }: LayoutChangeEvent): void =>
+  const showChoice = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     line.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - PEEK),
+      x: Math.max(
+        0,
+        layout.x + layout.width + PEEK - Dimensions.get('window').width,
+      ),
       animated: false,
     });
   const chips = (
@@ -132,7 +143,7 @@ export function Chips<Value>({
                 ? showChoice
                 : undefined
             }
-            {...(grid ? inGrid : inRows)}
+            {...(columns ? inColumns[columns] : inRows)}
             borderWidth={1}
             borderRadius="control"
             borderColor={chosen ? 'accentFill' : 'border'}
@@ -141,7 +152,8 @@ export function Chips<Value>({
             <Text
               variant="smallLabel"
               color={chosen ? 'onFill' : 'text'}
-              maxFontSizeMultiplier={grid ? 1.3 : MAX_FONT_SCALE}
+              textAlign="center"
+              maxFontSizeMultiplier={columns ? 1.3 : MAX_FONT_SCALE}
             >
               {option.label}
             </Text>

@@ -26,7 +26,7 @@ export function SlotChoice({
       {({ slots, offered = true }) =>
         slots.length > 0 ? (
           <Chips
-            grid
+            columns={4}
             {...choice}
             label={t('intro.freeTimes', { day: format.day(date) })}
             options={slots.map(({ start }) => ({

@@ -56,6 +56,7 @@ export function CancelDialog({
       ]}
     >
       <Chips
+        columns={2}
         label={t('booking.fields.reason')}
         value={reason}
         onChange={setReason}

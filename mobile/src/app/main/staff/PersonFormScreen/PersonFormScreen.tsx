@@ -64,6 +64,7 @@ function PersonForm({ initial, onSubmit }: PersonFormProps): ReactElement {
         {...form.field('phone')}
       />
       <Chips
+        columns={2}
         label={t('admin.people.role')}
         hint={t(`admin.people.roleHints.${form.values.role}`)}
         {...form.field('role')}
