@@ -5,7 +5,7 @@ import { HOUR_MS } from './time';
 export const CHANGE_CUTOFF_MS = 24 * HOUR_MS;
 
 /** Who a booking is between. */
-export interface Parties {
+interface Parties {
   userId: string;
   userRole: Role;
   instructorId: string | null;

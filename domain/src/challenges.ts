@@ -64,7 +64,7 @@ const standingSchema = z.object({
 
 /** Both days are included. */
 const periodSchema = z.object({ startsOn: z.string(), endsOn: z.string() });
-export type Period = z.infer<typeof periodSchema>;
+type Period = z.infer<typeof periodSchema>;
 
 export const rankingSchema = z.object({
   season: periodSchema,
@@ -72,7 +72,7 @@ export const rankingSchema = z.object({
 });
 export type Ranking = z.infer<typeof rankingSchema>;
 
-export type ChallengePhase = 'upcoming' | 'active' | 'ended';
+type ChallengePhase = 'upcoming' | 'active' | 'ended';
 
 export function phaseOn(date: string, period: Period): ChallengePhase {
   if (date < period.startsOn) {

@@ -4,7 +4,7 @@ import type { HourPackage } from './wallet';
 export type Pot = Pick<HourPackage, 'id' | 'remainingMin' | 'expiresOn'>;
 
 /** Minutes taken from one package, or owed when `packageId` is null. */
-export interface Draw {
+interface Draw {
   packageId: string | null;
   minutes: number;
 }

@@ -9,7 +9,7 @@ import { useRead } from './useRead';
 
 type Finder<Item> = (id: string | null | undefined) => Item | undefined;
 
-export interface DirectoryLookup extends Directory {
+interface DirectoryLookup extends Directory {
   findAircraft: Finder<Aircraft>;
   findInstructor: Finder<Member>;
   findExercise: Finder<Exercise>;

@@ -1,6 +1,6 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
 
-export type Place = NavigationState | PartialState<NavigationState>;
+type Place = NavigationState | PartialState<NavigationState>;
 
 interface Interrupted {
   /** The screens to open after the next sign-in. */

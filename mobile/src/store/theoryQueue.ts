@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { memberKey, storage } from '../platform/storage';
 import { JsonFolder } from './crm/jsonFolder';
 
-export interface Unsent {
+interface Unsent {
   attempts: NewAttempt[];
   flags: FlagChange[];
 }

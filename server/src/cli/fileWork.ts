@@ -2,7 +2,7 @@ import { OperatorError } from '../operatorError';
 
 const PROGRESS_EVERY_MS = 1000;
 
-export type ShowProgress = (done: number, total?: number) => void;
+type ShowProgress = (done: number, total?: number) => void;
 
 function progressLines(): ShowProgress {
   let shownAt = performance.now();

@@ -7,7 +7,7 @@ export function syncSoon(): void {
   crmStore.getState().sync();
 }
 
-export interface CrmAction {
+interface CrmAction {
   /** Ignores a second tap while the first works, shows a failure, and then syncs. */
   run(work: () => Promise<unknown>): Promise<void>;
   busy: boolean;

@@ -18,7 +18,7 @@ import { noRecords, RecordCache } from './recordCache';
 import { runSyncRound, type Account } from './syncRound';
 import { conflictNotices, overlay, unsentChanges } from './views';
 
-export interface CrmStoreParts {
+interface CrmStoreParts {
   storage: KeyValueStorage;
   /** Where an account's storage keys begin. */
   homeOf(accountId: string): string;

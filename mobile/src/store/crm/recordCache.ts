@@ -11,14 +11,14 @@ import { JsonFolder, type KeyValueStorage } from './jsonFolder';
 const SHARD_SIZE = 50;
 
 export type Records = { [E in Entity]: ReadonlyMap<string, RecordOf<E>> };
-export type WritableRecords = Record<Entity, Map<string, StaffRecord>>;
+type WritableRecords = Record<Entity, Map<string, StaffRecord>>;
 
 export const noRecords = (): Records & WritableRecords =>
   Object.fromEntries(
     entitySchema.options.map(entity => [entity, new Map()]),
   ) as Records & WritableRecords;
 
-export interface Checkpoint {
+interface Checkpoint {
   cursor: string | null;
   status: SyncStatus | null;
   syncedAt: string | null;

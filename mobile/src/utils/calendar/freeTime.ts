@@ -11,7 +11,7 @@ import type { DayAxis } from './dayAxis';
 const SHORTEST_MS = MIN_BOOKING_MIN * MINUTE_MS;
 
 /** About an hour of free time to tap. */
-export interface FreeCell extends Span {
+interface FreeCell extends Span {
   /** Where the booking that it offers ends: after an hour, where that fits. */
   offeredEnd: number;
 }

@@ -15,7 +15,7 @@ import {
   type TableLayout,
 } from './layout';
 
-export interface CheckedBackup {
+interface CheckedBackup {
   file: string;
   migrations: string[];
   tables: TableLayout[];

@@ -4,7 +4,7 @@ export interface ChallengeRow extends NewChallenge {
   id: string;
 }
 
-export interface ParticipantRow {
+interface ParticipantRow {
   challengeId: string;
   userId: string;
   completedAt: number | null;

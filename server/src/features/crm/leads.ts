@@ -11,7 +11,7 @@ import { Dossier } from './records/dossier';
 import { loadDossiers, saveDossiers } from './records/dossierStore';
 import { SHOWN_COLUMNS, toRecord } from './records/rows';
 
-export type ContactRecord =
+type ContactRecord =
   ({ entity: 'client' } & Client) | ({ entity: 'lead' } & Lead);
 
 /** The clients and leads with one of these contacts, however it is spelled; last changed first. */

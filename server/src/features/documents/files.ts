@@ -11,7 +11,7 @@ import { getDocument, getOwnDocument } from './documents';
 
 const MAX_BYTES_PER_MEMBER = 20 * MAX_FILE_BYTES;
 
-export interface CheckedFile {
+interface CheckedFile {
   mediaType: FileType;
   content: Buffer;
 }

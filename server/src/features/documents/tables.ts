@@ -10,7 +10,7 @@ export interface DocumentRow {
   updatedAt: number;
 }
 
-export interface DocumentFileRow {
+interface DocumentFileRow {
   documentId: string;
   mediaType: FileType;
   size: number;

@@ -20,7 +20,7 @@ import { chargeFlight, type FlightCharge } from '../wallet/flightCharges';
 import { toLogEntry } from './entries';
 import type { LogEntryRow } from './tables';
 
-export interface Flight {
+interface Flight {
   userId: string;
   bookingId: string | null;
   aircraftId: string;

@@ -6,7 +6,7 @@ export interface LogEntryRow extends Omit<LogEntry, 'filedAt' | 'voidedAt'> {
 }
 
 /** The figures that a correction replaced. */
-export interface LogRevisionRow extends LogTotals {
+interface LogRevisionRow extends LogTotals {
   id: string;
   entryId: string;
   at: number;

@@ -9,7 +9,7 @@ const MAX_QUOTED_LENGTH = 40;
 
 export type Numbered<Row> = Row & { line: number };
 
-export interface Outcome {
+interface Outcome {
   added: number;
   updated: number;
   unchanged: number;
@@ -39,7 +39,7 @@ export interface ImportKind<Row> {
   ): Promise<void>;
 }
 
-export interface ImportOptions {
+interface ImportOptions {
   dryRun?: boolean;
   onProgress?: (done: number, total: number) => void;
 }

@@ -11,7 +11,7 @@ export interface TableRow {
   cells: Record<string, Cell>;
 }
 
-export interface Table {
+interface Table {
   rows: TableRow[];
   problems: LineProblem[];
   /** Headers that name no known column, such as a misspelt optional one. */

@@ -7,7 +7,7 @@ import { cutPieces, listQuestions } from './bank';
 import type { QuestionRow } from './tables';
 
 /** With no `explanation`, the stored one stays. */
-export type QuestionInput = Omit<NewQuestion, 'explanation'> &
+type QuestionInput = Omit<NewQuestion, 'explanation'> &
   Partial<Pick<NewQuestion, 'explanation'>>;
 
 const upsertQuestion = statement((db, row: QuestionRow) =>
@@ -23,7 +23,7 @@ const upsertQuestion = statement((db, row: QuestionRow) =>
     ),
 );
 
-export interface Saving {
+interface Saving {
   before: Question | undefined;
   after: Question;
 }

@@ -7,7 +7,7 @@ export interface QuestionRow extends Omit<NewQuestion, 'options'> {
   options: string;
 }
 
-export interface PieceRow {
+interface PieceRow {
   id: string;
   subject: string;
   count: number;

@@ -7,7 +7,7 @@ const TIMEOUT_MS = 5000;
 const MAX_REPLY_BYTES = 512 * 1024;
 const REMEMBERED_STATIONS = 5000;
 
-export type WeatherSource = (
+type WeatherSource = (
   station: string,
   now: number,
 ) => Promise<Metar | undefined>;

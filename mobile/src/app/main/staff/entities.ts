@@ -21,7 +21,7 @@ export type Status = RecordOf<Exclude<Entity, 'client'>>['status'];
 export type Values = Readonly<Record<string, string | number | null>>;
 
 /** All that the list, the detail and the form need to know of an entity. */
-export interface EntitySpec<Field = FieldName> {
+interface EntitySpec<Field = FieldName> {
   icon: IconName;
   tone: Tone;
   /** In the order of the form. The first is the title. */

@@ -13,13 +13,13 @@ import { holdsAll, type Values } from '../records/values';
 import { readConnection } from '../state';
 
 /** One request to the CRM, and our sequence number when it began. */
-export interface Reading {
+interface Reading {
   installation: string;
   entity: Entity;
   seq: number;
 }
 
-export interface Findings {
+interface Findings {
   /** Something could not be taken in yet, so the cursor must stay where it was. */
   readAgain: boolean;
   sawRemoval: boolean;

@@ -21,7 +21,7 @@ const SWEEP_EVERY_MS = 5 * MINUTE_MS;
 const COMPARE_EVERY_MS = HOUR_MS;
 
 /** Recent changes; those and the ids, to find deletions; or every value. */
-export type Depth = 'changes' | 'ids' | 'everything';
+type Depth = 'changes' | 'ids' | 'everything';
 
 interface Pass {
   installation: string;

@@ -73,7 +73,7 @@ export const statusIn = <Status extends StagedStatus>(
 export const unlistedStage = (stage: { id: number; name: string }): string =>
   `Its stage "${stage.name}" (${stage.id}) stands for none of our statuses. Add it to ODOO_STAGES.`;
 
-export interface StageReport {
+interface StageReport {
   /** Every stage in Odoo, and the status that it reads as. */
   stages: { id: number; name: string; status: StagedStatus | undefined }[];
   /** What would make a write fail or mean something else. */

@@ -5,7 +5,7 @@ import { loadDossiers } from '../records/dossierStore';
 import { toCrmValues } from '../records/translation';
 
 /** Why an edit cannot go now. With no failure it only waits. */
-export interface Obstacle {
+interface Obstacle {
   failure: Failure | null;
   waitsFor: string | null;
 }

@@ -29,7 +29,7 @@ export interface StoredEdit extends Content {
 export const isOpenEdit = ({ state }: Pick<StoredEdit, 'state'>): boolean =>
   (OPEN_STATES as readonly string[]).includes(state);
 
-export interface RecordFacts {
+interface RecordFacts {
   id: string;
   entity: Entity;
   crmId: string | null;

@@ -8,7 +8,7 @@ import { inBatches } from './batches';
 import { IDLE, type Dossier } from './dossier';
 import { editColumns, recordColumns, toDossier } from './rows';
 
-export type RecordFilter = (
+type RecordFilter = (
   where: ExpressionBuilder<Tables, 'crmRecords'>,
 ) => Expression<SqlBool>;
 

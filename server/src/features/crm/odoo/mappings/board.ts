@@ -14,7 +14,7 @@ export const BOARD_COLUMNS = {
   type_ids: many({ fold: flag, sequence: z.number() }),
 };
 const { specification, parse } = defineRow(BOARD_COLUMNS);
-export type Board = ReturnType<typeof parse>;
+type Board = ReturnType<typeof parse>;
 
 // In Odoo a task with no project is private to its assignees, so ours share one project.
 const CATCH_ALL = 'catch_all';
