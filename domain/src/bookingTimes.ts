@@ -5,7 +5,7 @@ import {
   clockToMinute,
   DAY_MIN,
   DAY_MS,
-  instantAt,
+  instantAtClock,
   MINUTE_MS,
   minuteOfDay,
   minutesIn,
@@ -23,8 +23,8 @@ export type OpeningHours = Pick<
 >;
 
 export const openingOn = (date: string, school: OpeningHours): Span => ({
-  start: instantAt(date, clockToMinute(school.opensAt), school.timeZone),
-  end: instantAt(date, clockToMinute(school.closesAt), school.timeZone),
+  start: instantAtClock(date, school.opensAt, school.timeZone),
+  end: instantAtClock(date, school.closesAt, school.timeZone),
 });
 
 function isOpenAt(instant: number, hours: OpeningHours): boolean {

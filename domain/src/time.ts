@@ -116,6 +116,13 @@ export const spanOfDates = (from: string, to: string, zone: string): Span => ({
 export const clockToMinute = (clock: string): number =>
   Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
 
+/** The instant at which the zone's clocks show `HH:mm` on that date. */
+export const instantAtClock = (
+  date: string,
+  clock: string,
+  zone: string,
+): number => instantAt(date, clockToMinute(clock), zone);
+
 /** 450 to `"07:30"`. */
 export const minuteToClock = (minute: number): string =>
   [Math.floor(minute / 60), minute % 60]

@@ -1,5 +1,5 @@
 import { newBlockSchema, type PlacedBlock } from '@flight-school/domain/blocks';
-import { clockToMinute, instantAt, toIso } from '@flight-school/domain/time';
+import { instantAtClock, toIso } from '@flight-school/domain/time';
 import type { ReactElement } from 'react';
 import {
   Box,
@@ -39,7 +39,7 @@ export function BlockForm({
   const { aircraft, instructors } = useDirectory();
   const isStaff = me.role === 'staff';
   const isoAt = (date: string, clock: string): string =>
-    toIso(instantAt(date, clockToMinute(clock), timeZone));
+    toIso(instantAtClock(date, clock, timeZone));
 
   const create = useWrite(createBlock);
   const form = useForm({

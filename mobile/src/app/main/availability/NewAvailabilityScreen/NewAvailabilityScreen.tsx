@@ -1,10 +1,5 @@
 import { newAvailabilitySchema } from '@flight-school/domain/availability';
-import {
-  clockToMinute,
-  instantAt,
-  shiftDate,
-  toIso,
-} from '@flight-school/domain/time';
+import { instantAtClock, shiftDate, toIso } from '@flight-school/domain/time';
 import type { ReactElement } from 'react';
 import {
   DateField,
@@ -25,7 +20,7 @@ export function NewAvailabilityScreen(): ReactElement {
   const today = useToday();
   const { opensAt, closesAt, timeZone } = useSchool();
   const instant = (date: string, clock: string): string =>
-    toIso(instantAt(date, clockToMinute(clock), timeZone));
+    toIso(instantAtClock(date, clock, timeZone));
   const form = useForm({
     initial: {
       date: shiftDate(today, 1),
