@@ -2,6 +2,7 @@ import { expect, findViolations, test } from './support';
 import { DIALOGS, takeSteps } from './support/dialogs';
 import { findFlaws } from './support/flaws';
 import {
+  DEAD_END,
   declaredPaths,
   findSamples,
   follow,
@@ -14,9 +15,6 @@ const PASSES = [
   { width: 390, height: 844, theme: 'Light', language: 'en' },
   { width: 320, height: 568, theme: 'Ciemny', language: 'pl' },
 ];
-/** What a wrong path, a wrong role or a failed read would show instead of the screen. */
-const DEAD_END =
-  /No such screen|Access refused|could not be loaded|is gone|Nie ma takiego|Brak dostępu|Nie udało się|już nie ma/;
 /** With SCREENSHOTS=folder, a picture of each screen and dialog is kept there. */
 const { SCREENSHOTS } = process.env;
 

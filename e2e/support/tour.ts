@@ -105,6 +105,10 @@ export const TOURS = {
   ],
 };
 
+/** What a wrong path, a wrong role or a failed read would show instead of the screen. */
+export const DEAD_END =
+  /No such screen|Access refused|could not be loaded|is gone|Nie ma takiego|Brak dostępu|Nie udało się|już nie ma/;
+
 export function pathOf(stop, samples) {
   const [path, ...names] = stop.split(' ');
   return path.replace(/:\w+/g, () =>
