@@ -1,4 +1,4 @@
-import { ThemeProvider } from '@shopify/restyle';
+import { ThemeProvider } from '@shopify/restyle/dist/context';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

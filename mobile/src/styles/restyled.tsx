@@ -1,54 +1,60 @@
-import { useRestyle, type RestyleFunctionContainer } from '@shopify/restyle';
+import type { RestyleFunctionContainer } from '@shopify/restyle';
+import { all, visible } from '@shopify/restyle/dist/restyleFunctions';
 import type { ComponentType, FunctionComponent } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import type { Theme } from './theme';
+import { useTheme } from './useStyles';
 
-type StyleProps = Record<string, unknown>;
-type Rule = RestyleFunctionContainer<StyleProps, Theme>;
+type AnyProps = Record<string, unknown>;
+type Rule = RestyleFunctionContainer<AnyProps, Theme>;
+
+const rules = new Map(
+  ([all, visible].flat(2) as Rule[]).map(rule => [rule.property, rule.func]),
+);
+const stylesByTheme = new Map<Theme, Map<string, TextStyle>>();
+
+function buildStyle(props: AnyProps, theme: Theme): TextStyle {
+  const variant = props.variant as keyof Theme['textVariants'] | undefined;
+  const layers: AnyProps[] = variant
+    ? [theme.textVariants.defaults, theme.textVariants[variant], props]
+    : [props];
+  const parts = layers.flatMap(layer =>
+    Object.keys(layer).map(name =>
+      rules.get(name)?.(layer, { theme, dimensions: null }),
+    ),
+  );
+  return StyleSheet.create({ own: Object.assign({}, ...parts) as TextStyle })
+    .own;
+}
 
 /**
- * Restyle builds a style for each view that mounts. Here, views with equal
- * style props share one, which is most of them in a list.
+ * A view that takes Restyle's style props. Restyle's own components build a style
+ * for each view that mounts; here, views with equal style props share one.
  */
 export function restyled<Props extends object>(
-  restyleFunctions: readonly unknown[],
   Base: ComponentType<never>,
   defaults?: Partial<Props>,
 ): FunctionComponent<Props> {
-  const rules = Object.fromEntries(
-    (restyleFunctions.flat() as Rule[]).map(rule => [rule.property, rule.func]),
-  );
-  const properties = Object.keys(rules);
-  const stylesByTheme = new Map<Theme, Map<string, TextStyle>>();
+  const View = Base as ComponentType<AnyProps>;
+  return function Restyled(given) {
+    const theme = useTheme();
+    const props: AnyProps = { ...defaults, ...(given as AnyProps) };
+    const styleProps: AnyProps = {};
+    const viewProps: AnyProps = {};
+    for (const name in props) {
+      const isStyle = name === 'variant' || rules.has(name);
+      (isStyle ? styleProps : viewProps)[name] = props[name];
+    }
 
-  function buildStyle(
-    props: StyleProps,
-    { theme }: { theme: Theme },
-  ): TextStyle {
     const styles = stylesByTheme.get(theme) ?? new Map<string, TextStyle>();
-    const key = JSON.stringify(props);
+    const key = JSON.stringify(styleProps);
     let style = styles.get(key);
     if (!style) {
-      const parts = Object.keys(props).map(name =>
-        rules[name]?.(props, { theme, dimensions: null }),
-      );
-      style = StyleSheet.create({
-        own: Object.assign({}, ...parts) as TextStyle,
-      }).own;
+      style = buildStyle(styleProps, theme);
       stylesByTheme.set(theme, styles.set(key, style));
     }
-    return style;
-  }
-
-  const composed = {
-    buildStyle,
-    properties,
-    propertiesMap: Object.fromEntries(properties.map(name => [name, true])),
-  };
-  const View = Base as ComponentType<StyleProps>;
-  return function Restyled(props) {
     return (
-      <View {...defaults} {...useRestyle(composed, props as StyleProps)} />
+      <View {...viewProps} style={props.style ? [style, props.style] : style} />
     );
   };
 }

@@ -1,4 +1,4 @@
-import { createTheme } from '@shopify/restyle';
+import createTheme from '@shopify/restyle/dist/createTheme';
 import { darkColors, lightColors } from './palette';
 import { borderRadii, spacing } from './spacing';
 

@@ -1,4 +1,4 @@
-import { boxRestyleFunctions, type BoxProps } from '@shopify/restyle';
+import type { BoxProps } from '@shopify/restyle';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
@@ -15,10 +15,7 @@ type PressProps = Omit<PressableProps, 'style' | 'children'> & {
   children?: ReactNode;
 };
 
-const PressableBox = restyled<PressProps & BoxProps<Theme>>(
-  boxRestyleFunctions,
-  Pressable,
-);
+const PressableBox = restyled<PressProps & BoxProps<Theme>>(Pressable);
 
 const DIMMED = 0.45;
 const PRESSED = 0.65;
