@@ -355,6 +355,11 @@ test('a finger turns the page on the date, past the edge of the day and on the w
   await expect(firstHour).not.toBeInViewport();
   await expect(title(page)).toContainText('Friday');
 
+  await page.getByText('Legend').click();
+  await swipe(page.getByRole('dialog').getByRole('heading'), -120);
+  await page.keyboard.press('Escape');
+  await expect(title(page)).toContainText('Friday');
+
   await button(page, 'Show the week').click();
   await swipe(button(page, /^SP-TWO, Friday 14 June/), -120);
   await expect(title(page)).toContainText('17 Jun – 23 Jun');

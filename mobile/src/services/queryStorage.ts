@@ -38,6 +38,9 @@ function deserialize(json: string): PersistedQuery {
   return isForeign ? { ...query, buster: 'foreign' } : query;
 }
 
+/** Every key that may have a reply, once the start has listed them. */
+const known = { keys: new Set<string>(), isListed: false };
+
 let batch:
   { keys: string[]; values: ReturnType<typeof storage.getMany> } | undefined;
 
@@ -62,12 +65,18 @@ const stored = experimental_createQueryPersister({
   deserialize,
   refetchOnRestore: 'always',
   storage: {
-    getItem: readWithOthers,
+    // What was never stored is asked of the server without a look at the disk.
+    getItem: key =>
+      known.isListed && !known.keys.has(key) ? null : readWithOthers(key),
     removeItem: key => storage.removeItem(key),
     // An oversized reply leaves the last one that fitted, with its true age.
-    setItem: (key, value) =>
-      new TextEncoder().encode(value).length < MAX_VALUE_BYTES &&
-      storage.setItem(key, value),
+    setItem(key, value) {
+      known.keys.add(key);
+      return (
+        new TextEncoder().encode(value).length < MAX_VALUE_BYTES &&
+        storage.setItem(key, value)
+      );
+    },
   },
 });
 
@@ -99,7 +108,9 @@ export async function pruneStoredReplies(): Promise<void> {
   const bySubject = new Map<string, string[]>();
   for (const key of await keysUnder(PREFIX)) {
     addToGroup(bySubject, subjectOf(key), key);
+    known.keys.add(key);
   }
+  known.isListed = true;
   for (const keys of bySubject.values()) {
     if (keys.length > KEPT_PER_SUBJECT) {
       const values = await storage.getMany(keys);

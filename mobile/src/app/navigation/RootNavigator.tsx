@@ -130,7 +130,7 @@ export function RootNavigator(): ReactElement {
               key={name}
               name={name}
               getComponent={screen}
-              options={{ title: t(title) }}
+              options={() => ({ title: t(title) })}
               layout={
                 roles === 'guest'
                   ? undefined

@@ -91,7 +91,7 @@ export function CalendarScreen(): ReactElement {
       <GestureDetector gesture={paging.swipe} touchAction="pan-y">
         <View
           {...paging.touches}
-          style={styles.fill}
+          style={styles.swiped}
           onLayout={({ nativeEvent: { layout } }) =>
             setWidth(last => layout.width || last)
           }

@@ -10,6 +10,7 @@ import {
   Animated,
   Platform,
   type ScrollView,
+  type View,
   type ViewProps,
 } from 'react-native';
 import {
@@ -22,12 +23,16 @@ import {
 } from 'react-native-gesture-handler';
 import { ignoreClick } from '../../../platform/ignoreClick';
 
+type Watched = ComponentRef<typeof View>;
 type Scroller = ComponentRef<typeof ScrollView>;
 
 const SLOP = 16;
 const SWIPE_DISTANCE = 56;
 // A browser ends the gesture once it takes a finger for scrolling, but still reports the touches.
 const FOLLOWS_TOUCHES = Platform.OS === 'web';
+// There the gestures serve only a mouse, and would slow every tap for nothing without one.
+const USES_GESTURES =
+  !FOLLOWS_TOUCHES || matchMedia('(any-pointer: fine)').matches;
 
 export interface Paging {
   swipe: PanGesture;
@@ -48,8 +53,6 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
   const [animatedX] = useState(() => new Animated.Value(0));
   const scrolledAtTouch = useRef(0);
   const isOnLanes = useRef(false);
-  // React also hands us the touches of a dialog over the calendar, which begin no gesture.
-  const hasBegun = useRef(false);
   const finishDrag = useCallback(
     (distance: number) => {
       const hasScrolled =
@@ -64,6 +67,7 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
   const scroll = useNativeGesture(
     useMemo(
       () => ({
+        enabled: USES_GESTURES,
         onBegin() {
           isOnLanes.current = true;
         },
@@ -74,11 +78,11 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
   const swipe = usePanGesture(
     useMemo(
       (): PanGestureConfig => ({
+        enabled: USES_GESTURES,
         activeOffsetX: [-SLOP, SLOP],
         failOffsetY: [-SLOP, SLOP],
         simultaneousWith: scroll,
         onBegin() {
-          hasBegun.current = true;
           scrolledAtTouch.current = scrolledX.current;
         },
         onUpdate({ pointerType, translationX }) {
@@ -90,7 +94,6 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
         },
         onFinalize() {
           isOnLanes.current = false;
-          hasBegun.current = false;
         },
         onDeactivate({ pointerType, translationX, canceled }) {
           ignoreClick();
@@ -108,9 +111,14 @@ export function usePaging(onTurn: (pages: number) => void): Paging {
     let from: { pageX: number; pageY: number } | undefined;
     return FOLLOWS_TOUCHES
       ? {
-          onTouchStart({ nativeEvent }) {
+          onTouchStart({ nativeEvent, currentTarget, target }) {
             const [first, second] = nativeEvent.touches;
-            from = hasBegun.current && !second ? first : undefined;
+            // React also hands us the touches of a dialog over the calendar.
+            const isOwn = (currentTarget as Watched).contains(
+              target as Watched,
+            );
+            from = isOwn && !second ? first : undefined;
+            scrolledAtTouch.current = scrolledX.current;
           },
           onTouchEnd({ nativeEvent }) {
             const [to] = nativeEvent.changedTouches;

@@ -14,6 +14,7 @@ import { Line } from './components/RowLabel';
 import { WeekLane } from './components/WeekLane';
 import { gridStyles } from './styles/Grid.styles';
 import type { SheetSource } from './useDaySheet';
+import { useFreeTimeWords } from './useWording';
 
 /** Monday to Sunday at a glance. A tap opens that day. */
 export function useWeekSheet(
@@ -24,6 +25,7 @@ export function useWeekSheet(
   const styles = useStyles(gridStyles);
   const format = useFormat();
   const school = useSchool();
+  const wordsFor = useFreeTimeWords();
   const monday = mondayOf(date);
   const today = dateIn(now, school.timeZone);
   const days = useMemo(
@@ -73,7 +75,7 @@ export function useWeekSheet(
     ),
     renderLane: row => (
       <WeekLane
-        {...{ row, schedule, days, dayWidth, onDay }}
+        {...{ row, schedule, days, dayWidth, wordsFor, onDay }}
         now={ceilToStep(now)}
       />
     ),

@@ -55,3 +55,26 @@ export function useWording(): Wording {
     };
   }, [t, format, me, findAircraft, findInstructor]);
 }
+
+export type FreeTimeWords = (minutes: number) => {
+  spoken: string;
+  shown: string;
+};
+
+/** The words of the week's cells, translated once for each length of free time. */
+export function useFreeTimeWords(): FreeTimeWords {
+  const t = useT();
+  return useMemo(() => {
+    const known: Record<number, ReturnType<FreeTimeWords>> = {};
+    return minutes =>
+      (known[minutes] ??= {
+        spoken:
+          minutes > 0
+            ? t('booking.calendar.freeTime', { minutes })
+            : t('booking.calendar.noFreeTime'),
+        shown: t('common.units.hours', {
+          value: minutes < 60 ? '½' : Math.floor(minutes / 60),
+        }),
+      });
+  }, [t]);
+}

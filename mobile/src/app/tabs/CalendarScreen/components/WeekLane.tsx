@@ -10,6 +10,7 @@ import { gapsIn } from '../../../../utils/calendar/freeTime';
 import type { GridRow } from '../../../../utils/calendar/rows';
 import { entriesOf, type Schedule } from '../../../../utils/calendar/schedule';
 import { gridStyles } from '../styles/Grid.styles';
+import type { FreeTimeWords } from '../useWording';
 import { Line } from './RowLabel';
 
 export interface Weekday {
@@ -24,6 +25,7 @@ interface WeekLaneProps {
   days: readonly Weekday[];
   dayWidth: number;
   now: number;
+  wordsFor: FreeTimeWords;
   onDay(date: string): void;
 }
 
@@ -45,6 +47,7 @@ export const WeekLane = memo(
     days,
     dayWidth,
     now,
+    wordsFor,
     onDay,
   }: WeekLaneProps): ReactElement => {
     const t = useT();
@@ -65,18 +68,16 @@ export const WeekLane = memo(
       const minutes = row.active
         ? sumOf(gapsIn(opening, entries, now), minutesIn)
         : 0;
+      const free = wordsFor(minutes);
       const spoken = [
         row.name,
         name,
-        minutes > 0
-          ? t('booking.calendar.freeTime', { minutes })
-          : t('booking.calendar.noFreeTime'),
+        free.spoken,
         entries.some(({ kind }) => kind === 'blocked') &&
           t('booking.calendar.kinds.blocked'),
         entries.some(({ kind }) => kind === 'own') &&
           t('booking.calendar.hasOwn'),
       ];
-      const hours = minutes < 60 ? '½' : Math.floor(minutes / 60);
       return (
         <Pressable
           key={index}
@@ -89,9 +90,7 @@ export const WeekLane = memo(
           ]}
         >
           <Line style={styles.detail}>
-            {minutes > 0
-              ? t('common.units.hours', { value: hours })
-              : opening.end > now && '–'}
+            {minutes > 0 ? free.shown : opening.end > now && '–'}
           </Line>
         </Pressable>
       );

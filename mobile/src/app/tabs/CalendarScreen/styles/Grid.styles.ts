@@ -27,6 +27,8 @@ const themed = <Sheet>(build: (theme: Theme) => Sheet): typeof build => build;
 export const gridStyles = themed(({ colors }) =>
   StyleSheet.create({
     fill: { flex: 1 },
+    // The swipe would set this later, and a browser would then restyle every cell.
+    swiped: { flex: 1, userSelect: 'none' },
     across: { flexDirection: 'row' },
     head: {
       flexDirection: 'row',
