@@ -42,6 +42,7 @@ export default defineConfig({
     outDir: here('../dist/app'),
     emptyOutDir: true,
     assetsInlineLimit: 0,
+    // Its code would go above the banner below, which must be the first line.
     modulePreload: false,
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,

@@ -1,10 +1,9 @@
 import { MAX_AHEAD_MS } from '@flight-school/domain/bookingTimes';
 import {
   clockIn,
-  clockToMinute,
   dateIn,
   daysBetween,
-  instantAt,
+  instantAtClock,
   MINUTE_MS,
   minutesIn,
   shiftDate,
@@ -44,7 +43,7 @@ export function TimeFields({
   const { timeZone, opensAt, closesAt } = useSchool();
   const { start, end } = span;
   const at = (day: string, clock: string): number =>
-    instantAt(day, clockToMinute(clock), timeZone);
+    instantAtClock(day, clock, timeZone);
 
   const date = dateIn(start, timeZone);
   const startClock = clockIn(start, timeZone);
