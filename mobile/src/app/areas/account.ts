@@ -2,7 +2,7 @@ import { AccountWatch } from '../auth/AccountWatch';
 import { SignInScreen } from '../auth/SignInScreen/SignInScreen';
 import { PasswordScreen } from '../main/PasswordScreen/PasswordScreen';
 import { PhoneScreen } from '../main/PhoneScreen/PhoneScreen';
-import { SettingsScreen } from '../main/SettingsScreen/SettingsScreen';
+import { PreferencesScreen } from '../main/PreferencesScreen/PreferencesScreen';
 import type { Area } from './area';
 
 export type AccountParams = {
@@ -21,7 +21,7 @@ export const accountArea: Area<AccountParams> = {
       roles: 'guest',
     },
     Settings: {
-      screen: () => SettingsScreen,
+      screen: () => PreferencesScreen,
       path: 'settings',
       title: 'account.settings',
     },

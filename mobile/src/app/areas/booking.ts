@@ -6,8 +6,8 @@ import { MoveBookingScreen } from '../main/BookingFormScreen/MoveBookingScreen';
 import { NewBookingScreen } from '../main/BookingFormScreen/NewBookingScreen';
 import { BookingsScreen } from '../main/BookingsScreen/BookingsScreen';
 import { NewBlockScreen } from '../main/NewBlockScreen/NewBlockScreen';
-import { CalendarScreen } from '../tabs/CalendarScreen/CalendarScreen';
-import { KeepWeekAtHand } from '../tabs/CalendarScreen/components/KeepWeekAtHand';
+import { BookingGridScreen } from '../tabs/BookingGridScreen/BookingGridScreen';
+import { KeepWeekAtHand } from '../tabs/BookingGridScreen/components/KeepWeekAtHand';
 import type { Area, MenuRow } from './area';
 
 export type CalendarTabParams = { date?: string } | undefined;
@@ -48,7 +48,7 @@ const blocksRow = {
 } satisfies Partial<MenuRow>;
 
 export const bookingArea: Area<BookingParams> = {
-  tabs: { Calendar: () => CalendarScreen },
+  tabs: { Calendar: () => BookingGridScreen },
   screens: {
     Bookings: {
       screen: () => BookingsScreen,

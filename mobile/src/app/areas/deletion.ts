@@ -1,4 +1,4 @@
-import { DeletionRequest } from '../main/SettingsScreen/components/DeletionRequest';
+import { DeletionRequest } from '../main/PreferencesScreen/components/DeletionRequest';
 import { DeletionScreen } from '../main/staff/DeletionScreen/DeletionScreen';
 import {
   DeletionsScreen,

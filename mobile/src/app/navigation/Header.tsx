@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, Icon, IconButton, Row, Text } from '../../components';
 import { useSchool } from '../../hooks/useSchool';
-import { HEADER_HEIGHT } from '../../styles/spacing';
+import { TOP_BAR_HEIGHT } from '../../styles/spacing';
 import { useT } from '../../translation/useT';
 import { AreaSlot } from './AreaSlot';
 
@@ -25,7 +25,7 @@ function Bar({
         paddingRight: insets.right,
       }}
     >
-      <Row height={HEADER_HEIGHT} gap="xs" paddingHorizontal="xs">
+      <Row height={TOP_BAR_HEIGHT} gap="xs" paddingHorizontal="xs">
         {left}
         <Text
           role="heading"

@@ -23,7 +23,7 @@ import { useSession } from '../../store/session';
 import { useColors } from '../../styles/useStyles';
 import { useT } from '../../translation/useT';
 import { WelcomeScreen } from '../auth/WelcomeScreen/WelcomeScreen';
-import { TabNavigator } from '../tabs/TabNavigator';
+import { RoleTabs } from '../tabs/RoleTabs';
 import { AreaSlot } from './AreaSlot';
 import { StackHeader } from './Header';
 import type { RootParams } from './params';
@@ -107,7 +107,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen
               name="Tabs"
-              component={TabNavigator}
+              component={RoleTabs}
               options={{ headerShown: false }}
             />
             <Stack.Screen

@@ -18,7 +18,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshReads } from '../../services/queryClient';
-import { HEADER_HEIGHT } from '../../styles/spacing';
+import { TOP_BAR_HEIGHT } from '../../styles/spacing';
 import { useColors } from '../../styles/useStyles';
 import { Box } from '../ui/Box';
 import { FreshnessNotice } from './FreshnessNotice';
@@ -103,7 +103,7 @@ export function Frame({
       <KeyboardAvoidingView
         style={styles.fill}
         behavior="padding"
-        keyboardVerticalOffset={insets.top + HEADER_HEIGHT}
+        keyboardVerticalOffset={insets.top + TOP_BAR_HEIGHT}
       >
         <FreshnessNotice query={query} />
         {top ? (

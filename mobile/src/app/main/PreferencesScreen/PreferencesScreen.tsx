@@ -20,7 +20,7 @@ import { UnlockSwitch } from './components/UnlockSwitch';
 
 const THEMES = ['dark', 'light'] as const;
 
-export function SettingsScreen({
+export function PreferencesScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const t = useT();

@@ -32,7 +32,7 @@ const tabScreens: Record<keyof TabParams, Lazy> = Object.assign(
 );
 
 /** Every tab is a route, so that a link to another role's tab is refused in words. */
-export function TabNavigator(): ReactElement {
+export function RoleTabs(): ReactElement {
   const t = useT();
   return (
     <Tabs.Navigator tabBar={tabBar} screenOptions={{ header }}>

@@ -33,7 +33,7 @@ interface Place {
 const linkedDate = (params: TabParams['Calendar']): string | null =>
   dateSchema.safeParse(params?.date).data ?? null;
 
-export function CalendarScreen(): ReactElement {
+export function BookingGridScreen(): ReactElement {
   const styles = useStyles(gridStyles);
   const navigation = useAppNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Calendar'>>();
