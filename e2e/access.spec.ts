@@ -41,6 +41,8 @@ test('a demotion closes the staff screens at the next request', async ({
   const colleague = await school.addPerson('staff');
   const page = await openApp(colleague, 'staff/people');
   await expect(page.getByText(school.staff.email)).toBeVisible();
+  // The start's own reads would otherwise be the next request.
+  await page.waitForLoadState('networkidle');
 
   await school.staff.ok.patch(`/staff/users/${colleague.id}`, {
     role: 'instructor',
