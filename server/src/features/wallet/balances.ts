@@ -1,5 +1,6 @@
 import { balanceOf } from '@flight-school/domain/ledger';
 import { todayOf, type View } from '../../services';
+import { selectDebtTotals } from './debtors';
 
 /** Reads the wallets of a page of members at once, and gives any one's balance. */
 export async function readBalances(
@@ -12,12 +13,8 @@ export async function readBalances(
     .where('userId', 'in', userIds)
     .where('remainingMin', '>', 0)
     .execute();
-  const debts = await view.db
-    .selectFrom('ledger')
-    .select(eb => ['userId', eb.fn.sum<number>('deltaMin').as('deltaMin')])
+  const debts = await selectDebtTotals(view.db)
     .where('userId', 'in', userIds)
-    .where('packageId', 'is', null)
-    .groupBy('userId')
     .execute();
   const today = todayOf(view);
   return userId =>
