@@ -2,15 +2,15 @@ import { isEmailAddress } from '@flight-school/domain/contacts';
 import type { Locale } from '@flight-school/domain/people';
 import { clockIn } from '@flight-school/domain/time';
 import type { Unit, View } from '../../services';
+import { fullDate } from '../mail/fullDate';
 import { queueMail } from '../mail/queue';
 import type { IntroBookingRow } from './tables';
 
 type News = 'confirmed' | 'moved' | 'cancelled';
-type Wording = Record<News | 'dateLocale' | 'code' | 'lookUp', string>;
+type Wording = Record<News | 'code' | 'lookUp', string>;
 
 const WORDINGS: Record<Locale, Wording> = {
   en: {
-    dateLocale: 'en-GB',
     confirmed: 'Your introductory flight is confirmed',
     moved: 'Your introductory flight has a new time',
     cancelled: 'Your introductory flight cannot take place',
@@ -19,7 +19,6 @@ const WORDINGS: Record<Locale, Wording> = {
       'With this code and your e-mail address, the app shows your request.',
   },
   pl: {
-    dateLocale: 'pl',
     confirmed: 'Twój lot zapoznawczy jest potwierdzony',
     moved: 'Twój lot zapoznawczy ma nowy termin',
     cancelled: 'Twój lot zapoznawczy nie może się odbyć',
@@ -54,10 +53,7 @@ export async function tellGuest(
   }
   const words = WORDINGS[after.locale];
   const { name, timeZone } = unit.school;
-  const day = new Date(after.start).toLocaleDateString(words.dateLocale, {
-    dateStyle: 'full',
-    timeZone,
-  });
+  const day = fullDate(after.start, after.locale, timeZone);
   const when = `${day}, ${clockIn(after.start, timeZone)}`;
   await queueMail(unit, {
     introId: after.id,

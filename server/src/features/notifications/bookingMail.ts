@@ -3,6 +3,7 @@ import type { Locale } from '@flight-school/domain/people';
 import { clockIn, DAY_MS, toSpan } from '@flight-school/domain/time';
 import type { Unit } from '../../services';
 import { getAircraft } from '../fleet/aircraft';
+import { fullDate } from '../mail/fullDate';
 import { queueMail } from '../mail/queue';
 import { getUser } from '../people/users';
 import { readPreferences } from './preferences';
@@ -10,14 +11,12 @@ import { readPreferences } from './preferences';
 const WORTH_SENDING_MS = 2 * DAY_MS;
 
 interface Wording {
-  dateLocale: string;
   events: Record<BookingEvent, string>;
   footer: string;
 }
 
 const WORDINGS: Record<Locale, Wording> = {
   en: {
-    dateLocale: 'en-GB',
     events: {
       requested: 'Flight requested',
       booked: 'Flight booked',
@@ -31,7 +30,6 @@ const WORDINGS: Record<Locale, Wording> = {
       'The app shows the booking as it is now. You can turn these e-mails off in its settings.',
   },
   pl: {
-    dateLocale: 'pl',
     events: {
       requested: 'Prośba o lot',
       booked: 'Lot zarezerwowany',
@@ -55,14 +53,11 @@ export async function mailBookingChange(
   if (!active || !(await readPreferences(unit, userId)).bookingEmails) {
     return;
   }
-  const { dateLocale, events, footer } = WORDINGS[locale];
+  const { events, footer } = WORDINGS[locale];
   const { name, timeZone } = unit.school;
   const { start, end } = toSpan(change);
   const [firstDay, lastDay] = [start, end].map(instant =>
-    new Date(instant).toLocaleDateString(dateLocale, {
-      dateStyle: 'full',
-      timeZone,
-    }),
+    fullDate(instant, locale, timeZone),
   );
   const from = `${firstDay}, ${clockIn(start, timeZone)}`;
   const endDay = lastDay === firstDay ? '' : `${lastDay}, `;
