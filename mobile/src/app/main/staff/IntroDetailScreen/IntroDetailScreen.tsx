@@ -15,6 +15,7 @@ import {
 } from '../../../../components';
 import { IntroBadge } from '../../../../components/intro/IntroBadge';
 import { useDirectory } from '../../../../hooks/useDirectory';
+import { useClose } from '../../../../hooks/useClose';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useNow } from '../../../../hooks/useNow';
 import { useRead } from '../../../../hooks/useRead';
@@ -152,10 +153,10 @@ function Details({ intro }: IntroProps): ReactElement {
 }
 
 export function IntroDetailScreen({
-  navigation,
   route,
 }: ScreenProps<'IntroDetail'>): ReactElement {
   const t = useT();
+  const close = useClose();
   const { id } = route.params;
   const query = useRead(readIntro(id));
   return (
@@ -169,7 +170,7 @@ export function IntroDetailScreen({
             question={t('intro.staff.eraseQuestion')}
             message={t('intro.staff.eraseMessage')}
             call={eraseIntro(id)}
-            onDeleted={navigation.goBack}
+            onDeleted={close}
           />
         )
       }
